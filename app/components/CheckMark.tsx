@@ -1,0 +1,30 @@
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
+import { View } from 'react-native';
+import { radius } from '../theme/metrics';
+import { themedStyles } from '../theme/themedStyles';
+import { Icon } from './Icon';
+
+/** Only the drawing: the control around it carries the role, label and state. */
+export function CheckMark({ checked, round }: { checked: boolean | 'mixed'; round?: boolean }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.box, round && styles.round, checked && styles.checked]}>
+      {checked && <Icon icon={checked === 'mixed' ? Minus : Check} size={16} tone="onMain" />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  box: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.input,
+    borderWidth: 2,
+    borderColor: palette.inputEdge,
+  },
+  round: { borderRadius: radius.pill },
+  checked: { borderColor: palette.main, backgroundColor: palette.main },
+}));

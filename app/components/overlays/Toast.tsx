@@ -1,0 +1,80 @@
+import { useEffect } from 'react';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { motion, radius, space } from '../../theme/metrics';
+import { themedStyles } from '../../theme/themedStyles';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { measureToast, TOAST_MIN_HEIGHT } from './toastLayout';
+import type { LiveToast } from './toasts';
+
+export function Toast({ toast }: { toast: LiveToast }) {
+  const styles = useStyles();
+  const { message, actionLabel, onAction, countdown } = toast;
+  useAnnouncement(actionLabel ? `${message}. ${actionLabel} is available.` : message);
+
+  const drop = useSharedValue<number>(space.md);
+  useEffect(() => drop.set(withTiming(0, { duration: motion.quick })), [drop]);
+  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+
+  return (
+    <Animated.View testID="toast" onLayout={measureToast} style={[styles.toast, rising]}>
+      <Text tone="onMain" style={styles.message}>
+        {message}
+      </Text>
+      {actionLabel ? (
+        <Tappable onPress={onAction} style={styles.action}>
+          <Text weight="bold" tone="onMain" style={styles.actionLabel}>
+            {actionLabel}
+          </Text>
+        </Tappable>
+      ) : null}
+      {countdown && <Countdown toast={toast} />}
+    </Animated.View>
+  );
+}
+
+function Countdown({ toast: { endsAt, durationMs } }: { toast: LiveToast }) {
+  const styles = useStyles();
+  const share = useSharedValue(0);
+  useEffect(() => {
+    const remaining = Math.max(0, endsAt - performance.now());
+    share.set(remaining / durationMs);
+    // The bar is the only sign of how long Undo lasts, so it runs under reduced motion too.
+    share.set(
+      withTiming(0, { duration: remaining, easing: Easing.linear, reduceMotion: ReduceMotion.Never }),
+    );
+  }, [durationMs, endsAt, share]);
+  const shrinking = useAnimatedStyle(() => ({ transform: [{ scaleX: share.get() }] }));
+  return <Animated.View style={[styles.countdown, shrinking]} />;
+}
+
+const useStyles = themedStyles((palette) => ({
+  toast: {
+    minHeight: TOAST_MIN_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.card,
+    overflow: 'hidden',
+    backgroundColor: palette.main,
+    boxShadow: `0 4px 12px ${palette.shadow}`,
+  },
+  message: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
+  action: { maxWidth: '45%', alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: space.lg },
+  actionLabel: { textDecorationLine: 'underline' },
+  countdown: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 3,
+    transformOrigin: 'left',
+    backgroundColor: palette.inputEdge,
+  },
+}));
