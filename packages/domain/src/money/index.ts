@@ -1,0 +1,22 @@
+export { countryName, regionCurrency } from '../tables';
+export { apportion } from './apportion';
+export * from './balances';
+export { changeTripCurrency, convertedAmount, type TripMoney } from './convert';
+export { currencyCodes, currencyName, isCurrency, minorDigits } from './currency';
+export * from './defaults';
+export * from './ledger';
+export * from './lookAlikes';
+export { partsOf } from './parts';
+export { everyoneIn, personBehind } from './people';
+export * from './print';
+export * from './read';
+export {
+  amountLeft,
+  amountSchema,
+  checkMoney,
+  currencySchema,
+  formerRateSchema,
+  rateSchema,
+} from './schemas';
+export * from './settle';
+export { equalShares, expensesWithout, sharesToSave, splitToEdit } from './split';
