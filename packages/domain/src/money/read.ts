@@ -47,7 +47,7 @@ function namesCurrency(word: string, code: string): boolean {
 
 /** What is wrong with the text beside the number. Only known signs pass, or "5만" would be read as 5. */
 function faultBeside(text: string, currency: string | null): string | null {
-  const word = text.replace(/[. ]/g, '').toLowerCase();
+  const word = text.replace(/[.+ ]/g, '').toLowerCase();
   const code = word.replace('¤', '').toUpperCase();
   if (currency && code !== currency && isCurrency(code))
     return `Choose ${code} as the currency, or remove it`;
