@@ -1,0 +1,22 @@
+import pTimeout from 'p-timeout';
+import type { ServerClock } from './clock';
+import type { Remote } from './ports';
+
+const WRITE = { milliseconds: 10_000 };
+/** Long enough for a function's cold start, or a page of history on a slow link. */
+const SLOW = { milliseconds: 25_000 };
+
+/** Gives every request a time-out, for networks that connect and pass nothing, and sets the clock by each reply. */
+export const timedRemote = (remote: Remote, clock: ServerClock): Remote => ({
+  async call(name, input) {
+    const reply = await pTimeout(remote.call(name, input), SLOW);
+    await clock.learn(reply.serverTime);
+    return reply;
+  },
+  createMessages: (...request) => pTimeout(remote.createMessages(...request), WRITE),
+  read: (...request) => pTimeout(remote.read(...request), WRITE),
+  update: (...request) => pTimeout(remote.update(...request), WRITE),
+  olderMessages: (...request) => pTimeout(remote.olderMessages(...request), SLOW),
+  listen: (...request) => remote.listen(...request),
+  reconnect: () => remote.reconnect(),
+});
