@@ -8,18 +8,30 @@ type Table<Row> = Record<string, Row>;
 type Attributes = Partial<Table<string>>;
 
 const readData = (file: string) => readFileSync(require.resolve(file), 'utf8');
-const supplemental = (name: string) =>
-  JSON.parse(readData(`cldr-core/supplemental/${name}.json`)).supplemental[name];
-const currencyWords = (locale: string): Table<Attributes> =>
-  JSON.parse(readData(`cldr-numbers-full/main/${locale}/currencies.json`)).main[locale].numbers.currencies;
+const dataAt = <Value>(file: string, keys: string[]) =>
+  keys.reduce<unknown>((data, key) => (data as Table<unknown>)[key], JSON.parse(readData(file))) as Value;
+const supplemental = <Value>(name: string) =>
+  dataAt<Value>(`cldr-core/supplemental/${name}.json`, ['supplemental', name]);
+const currencyWords = (locale: string) =>
+  dataAt<Table<Attributes>>(`cldr-numbers-full/main/${locale}/currencies.json`, [
+    'main',
+    locale,
+    'numbers',
+    'currencies',
+  ]);
 
-const currencyData: { region: Table<Table<Attributes>[]>; fractions: Table<Attributes> } =
-  supplemental('currencyData');
-const codeMappings: Table<Attributes> = supplemental('codeMappings');
-const likelySubtags: Attributes = supplemental('likelySubtags');
-const locales: string[] = JSON.parse(readData('cldr-core/availableLocales.json')).availableLocales.full;
-const territories: Attributes = JSON.parse(readData('cldr-localenames-full/main/en/territories.json')).main.en
-  .localeDisplayNames.territories;
+const currencyData = supplemental<{ region: Table<Table<Attributes>[]>; fractions: Table<Attributes> }>(
+  'currencyData',
+);
+const codeMappings = supplemental<Table<Attributes>>('codeMappings');
+const likelySubtags = supplemental<Attributes>('likelySubtags');
+const locales = dataAt<string[]>('cldr-core/availableLocales.json', ['availableLocales', 'full']);
+const territories = dataAt<Attributes>('cldr-localenames-full/main/en/territories.json', [
+  'main',
+  'en',
+  'localeDisplayNames',
+  'territories',
+]);
 const english = currencyWords('en');
 
 /** ISO has withdrawn these since the edition that currency-codes carries. */

@@ -67,7 +67,9 @@ it('gives balances that sum to zero, in whatever order the records came', () => 
 it('explains each balance by lines that add up to it', () => {
   fc.assert(
     fc.property(anyBooks, (books) => {
-      for (const { personId, net } of balancesOf(books)) {
+      for (const balance of balancesOf(books)) {
+        const { personId, net } = balance;
+        expect(balanceOf(personId, books)).toEqual(balance);
         expect(sumInThousandths(balanceLines(personId, books).map((line) => line.net))).toBe(scaled(net, 3));
       }
     }),

@@ -46,7 +46,8 @@ class Sum {
 const newAccount = () => ({ paid: new Sum(), share: new Sum(), sent: new Sum(), received: new Sum() });
 type Account = ReturnType<typeof newAccount>;
 
-function accountsOf({ trip, expenses, payments, guests }: Books): Map<string, Account> {
+/** With `onlyId`, the shares of everyone else are skipped, and they are most of the work. */
+function accountsOf({ trip, expenses, payments, guests }: Books, onlyId?: string): Map<string, Account> {
   const claims = claimsOf(guests);
   const accounts = new Map(everyoneIn(trip, guests).map((id) => [id, newAccount()]));
   const accountOf = (personId: string) => {
@@ -55,15 +56,23 @@ function accountsOf({ trip, expenses, payments, guests }: Books): Map<string, Ac
     return account;
   };
 
-  const sharesOfGroup = new Map<string[], Sum[]>();
+  const sharesByGroup = new Map<string[], { place: number; share: Sum }[]>();
+  const sharesOf = (personIds: string[]) => {
+    let shares = sharesByGroup.get(personIds);
+    if (!shares) {
+      const wanted = onlyId ? personIds.filter((id) => id === onlyId) : personIds;
+      shares = wanted.map((id) => ({ place: personIds.indexOf(id), share: accountOf(id).share }));
+      sharesByGroup.set(personIds, shares);
+    }
+    return shares;
+  };
+
   for (const expense of expenses) {
     const division = !expense.deleted && divisionOf(expense, trip, claims);
     if (!division) continue;
     const { minorUnits, personIds, parts } = division;
     accountOf(claims.personOf(expense.payerId)).paid.add(minorUnits);
-    let shares = sharesOfGroup.get(personIds);
-    if (!shares) sharesOfGroup.set(personIds, (shares = personIds.map((id) => accountOf(id).share)));
-    for (let index = 0; index < parts.length; index += 1) shares[index]?.add(parts[index] ?? 0);
+    sharesOf(personIds).forEach(({ place, share }) => share.add(parts[place] ?? 0));
   }
   for (const payment of payments) {
     const worth = !payment.deleted && worthOf(payment, trip);
@@ -94,7 +103,7 @@ export const balancesOf = (books: Books): Balance[] =>
     .sort((a, b) => Number(b.netUnits - a.netUnits) || compareText(a.personId, b.personId));
 
 export const balanceOf = (personId: string, books: Books): Balance =>
-  toBalance(personId, accountsOf(books).get(personId) ?? newAccount(), books.trip.currency);
+  toBalance(personId, accountsOf(books, personId).get(personId) ?? newAccount(), books.trip.currency);
 
 export type BalanceLine =
   | { kind: 'expense'; record: Expense; paid: string; share: string; net: string }

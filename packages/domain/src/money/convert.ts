@@ -2,7 +2,8 @@ import Big from 'big.js';
 import type { Trip } from '../records/owned';
 import type { Expense } from '../records/shared';
 import { minorDigits } from './currency';
-import { AMOUNT_LIMIT, fromMinorUnits, toUnits } from './decimal';
+import { AMOUNT_LIMIT, fromMinorUnits } from './decimal';
+import { type Exact, exactProduct, roundToUnits } from './exact';
 import { FORMER_RATE_DECIMALS, formerRateSchema } from './schemas';
 
 export type TripMoney = Pick<Trip, 'currency' | 'formerRates'>;
@@ -12,16 +13,16 @@ export type Priced = Pick<Expense, 'amount' | 'currency'> &
   Partial<Pick<Expense, 'rateToTrip' | 'rateCurrency'>>;
 
 interface Worth {
-  exact: Big;
+  exact: Exact;
   minorUnits: number;
 }
 
-function exactWorth(record: Priced, currency: string, formerRate: string | undefined): Big | null {
-  const amount = new Big(record.amount);
-  if (record.currency === currency) return amount;
-  const atOwnRate = amount.times(record.rateToTrip ?? '1');
-  if (record.rateCurrency === currency) return atOwnRate;
-  return formerRate ? atOwnRate.times(formerRate) : null;
+const EXACT_LIMIT = exactProduct(AMOUNT_LIMIT.toFixed());
+
+function exactWorth(record: Priced, currency: string, formerRate: string | undefined): Exact | null {
+  if (record.currency === currency) return exactProduct(record.amount);
+  if (record.rateCurrency === currency) return exactProduct(record.amount, record.rateToTrip);
+  return formerRate ? exactProduct(record.amount, record.rateToTrip, formerRate) : null;
 }
 
 const known = new WeakMap<Priced, { currency: string; formerRate?: string; worth: Worth | null }>();
@@ -33,7 +34,10 @@ export function worthOf(record: Priced, { currency, formerRates }: TripMoney): W
   if (cached?.currency === currency && cached.formerRate === formerRate) return cached.worth;
 
   const exact = exactWorth(record, currency, formerRate);
-  const worth = exact?.lt(AMOUNT_LIMIT) ? { exact, minorUnits: toUnits(exact, minorDigits(currency)) } : null;
+  const worth =
+    exact !== null && exact < EXACT_LIMIT
+      ? { exact, minorUnits: Number(roundToUnits(exact, minorDigits(currency))) }
+      : null;
   known.set(record, { currency, formerRate, worth });
   return worth;
 }

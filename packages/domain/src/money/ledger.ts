@@ -1,9 +1,9 @@
-import Big from 'big.js';
 import type { Expense, ExpenseCategory } from '../records/shared';
 import { compareText } from '../text';
 import { type TripMoney, worthOf } from './convert';
 import { allowedDecimals, minorDigits } from './currency';
-import { fromMinorUnits, roundToMinor, sumOf, toUnits, ZERO } from './decimal';
+import { fromUnits } from './decimal';
+import { type Exact, exactUnit, roundToUnits } from './exact';
 import { groupBy } from './groupBy';
 
 export interface LedgerSummary {
@@ -23,35 +23,39 @@ export interface LedgerDay {
   expenses: Expense[];
 }
 
-const exactSum = (expenses: readonly Expense[], trip: TripMoney) =>
-  sumOf(expenses.map((expense) => worthOf(expense, trip)?.exact ?? ZERO));
+const rounded = (exact: Exact, decimals: number) => fromUnits(roundToUnits(exact, decimals), decimals);
+
+/** Rounding each category by itself could miss the total, so only those nearest the next unit go up. */
+function roundTogether(sums: Map<ExpenseCategory, Exact>, total: Exact, digits: number) {
+  const unit = exactUnit(digits);
+  const floors = [...sums].map(([category, exact]) => ({
+    category,
+    units: exact / unit,
+    rest: exact % unit,
+  }));
+  const spare = floors.reduce((left, { units }) => left - units, roundToUnits(total, digits));
+  floors.sort((a, b) => Number(b.rest - a.rest) || compareText(a.category, b.category));
+  for (const floor of floors.slice(0, Number(spare))) floor.units += 1n;
+  return floors
+    .sort((a, b) => Number(b.units - a.units) || compareText(a.category, b.category))
+    .map(({ category, units }) => ({ category, amount: fromUnits(units, digits) }));
+}
 
 export function summarizeLedger(expenses: readonly Expense[], trip: TripMoney): LedgerSummary {
-  const digits = minorDigits(trip.currency);
-  const live = expenses.filter(({ deleted }) => !deleted);
-  const sums = [...groupBy(live, ({ category }) => category)].map(([category, group]) => {
-    const exact = exactSum(group, trip);
-    const floor = exact.round(digits, Big.roundDown);
-    return { category, exact, floor, rest: exact.minus(floor) };
-  });
-  const exactTotal = sumOf(sums.map(({ exact }) => exact));
-  const total = roundToMinor(exactTotal, trip.currency);
-
-  // Rounding each category by itself could miss the total, so only those nearest the next unit go up.
-  const spare = toUnits(total.minus(sumOf(sums.map(({ floor }) => floor))), digits);
-  const categories = sums
-    .sort((a, b) => b.rest.cmp(a.rest) || compareText(a.category, b.category))
-    .map(({ category, floor }, rank) => ({
-      category,
-      amount: floor.plus(fromMinorUnits(rank < spare ? 1 : 0, trip.currency)).toFixed(),
-    }))
-    .sort((a, b) => new Big(b.amount).cmp(a.amount) || compareText(a.category, b.category));
-
+  const sums = new Map<ExpenseCategory, Exact>();
+  const leftOut: Expense[] = [];
+  for (const expense of expenses) {
+    if (expense.deleted) continue;
+    const worth = worthOf(expense, trip);
+    if (worth) sums.set(expense.category, (sums.get(expense.category) ?? 0n) + worth.exact);
+    else leftOut.push(expense);
+  }
+  const total = [...sums.values()].reduce((sum, exact) => sum + exact, 0n);
   return {
-    total: total.toFixed(),
-    preciseTotal: exactTotal.round(allowedDecimals(trip.currency), Big.roundHalfUp).toFixed(),
-    categories,
-    leftOut: live.filter((expense) => !worthOf(expense, trip)),
+    total: rounded(total, minorDigits(trip.currency)),
+    preciseTotal: rounded(total, allowedDecimals(trip.currency)),
+    categories: roundTogether(sums, total, minorDigits(trip.currency)),
+    leftOut,
   };
 }
 
@@ -61,16 +65,16 @@ export const newestEntryFirst = (a: Dated, b: Dated): number =>
   (a.date === b.date ? b.createdAt - a.createdAt : compareText(b.date, a.date)) || compareText(a.id, b.id);
 
 /** The expenses under their dates, newest first, with each day's sum. */
-export const ledgerDays = (expenses: readonly Expense[], trip: TripMoney): LedgerDay[] =>
-  [
-    ...groupBy(
-      expenses.filter(({ deleted }) => !deleted),
-      ({ date }) => date,
-    ),
-  ]
-    .sort(([a], [b]) => compareText(b, a))
-    .map(([date, group]) => ({
-      date,
-      total: roundToMinor(exactSum(group, trip), trip.currency).toFixed(),
-      expenses: group.sort(newestEntryFirst),
-    }));
+export function ledgerDays(expenses: readonly Expense[], trip: TripMoney): LedgerDay[] {
+  const live = expenses.filter(({ deleted }) => !deleted);
+  return [...groupBy(live, ({ date }) => date)]
+    .map(([date, group]) => {
+      const exact = group.reduce((sum, expense) => sum + (worthOf(expense, trip)?.exact ?? 0n), 0n);
+      return {
+        date,
+        total: rounded(exact, minorDigits(trip.currency)),
+        expenses: group.sort(newestEntryFirst),
+      };
+    })
+    .sort((a, b) => compareText(b.date, a.date));
+}

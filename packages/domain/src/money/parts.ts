@@ -1,10 +1,9 @@
-import Big from 'big.js';
 import type { Expense } from '../records/shared';
 import { apportion, apportionEvenly } from './apportion';
 import { type Priced, type TripMoney, worthOf } from './convert';
-import { allowedDecimals } from './currency';
 import { fromMinorUnits, toUnits } from './decimal';
 import { type Claims, claimsOf, type GuestPlace } from './people';
+import { AMOUNT_DECIMALS } from './schemas';
 import { amountsByPerson, sharesByPerson, type Split } from './split';
 
 type Shared = Priced & Split & Pick<Expense, 'id' | 'payerId'>;
@@ -34,52 +33,44 @@ function sharersFrom(weightsByPerson: Map<string, number>): Sharers {
   return { personIds, weights, even: weights.every((weight) => weight === weights[0]) };
 }
 
-const RECENT_SPLITS = 8;
-/** A trip repeats a few splits, and recognizing one is far cheaper than sorting its people again. */
-const recent: { ids: string[]; values: number[]; claimsKey: string; sharers: Sharers }[] = [];
+/** The sharers for each set of people who hold one share each: nearly every expense repeats such a set. */
+const lastBySize = new Map<number, { ids: string[]; claimsKey: string; sharers: Sharers }>();
+
+function holdOneEach(ids: string[], shares: Split['shares']): boolean {
+  let count = 0;
+  while (count < ids.length && shares[ids[count] as string] === 1) count += 1;
+  return count === ids.length;
+}
 
 function sharersByShares(shares: Split['shares'], claims: Claims): Sharers {
   const ids = Object.keys(shares);
-  const place = recent.findIndex(
-    (split) =>
-      split.ids.length === ids.length &&
-      split.claimsKey === claims.key &&
-      split.ids.every((id, index) => shares[id] === split.values[index]),
-  );
-  const split = recent[place] ?? {
-    ids,
-    values: Object.values(shares),
-    claimsKey: claims.key,
-    sharers: sharersFrom(sharesByPerson(shares, claims)),
-  };
-  if (place !== 0) {
-    recent.splice(place < 0 ? RECENT_SPLITS - 1 : place, 1);
-    recent.unshift(split);
-  }
-  return split.sharers;
+  const last = lastBySize.get(ids.length);
+  if (last?.claimsKey === claims.key && holdOneEach(last.ids, shares)) return last.sharers;
+
+  const sharers = sharersFrom(sharesByPerson(shares, claims));
+  if (holdOneEach(ids, shares)) lastBySize.set(ids.length, { ids, claimsKey: claims.key, sharers });
+  return sharers;
 }
 
-function sharersByAmounts(amounts: Record<string, string>, currency: string, claims: Claims): Sharers {
+function sharersByAmounts(amounts: Record<string, string>, claims: Claims): Sharers {
   const weights = [...amountsByPerson(amounts, claims)].map(
-    ([personId, amount]) => [personId, toUnits(new Big(amount), allowedDecimals(currency))] as const,
+    ([personId, amount]) => [personId, Number(toUnits(amount, AMOUNT_DECIMALS))] as const,
   );
   return sharersFrom(new Map(weights));
 }
 
-function sharersOf({ shares, exactAmounts, currency, payerId }: Shared, claims: Claims): Sharers {
-  const sharers = exactAmounts
-    ? sharersByAmounts(exactAmounts, currency, claims)
-    : sharersByShares(shares, claims);
+function sharersOf({ shares, exactAmounts, payerId }: Shared, claims: Claims): Sharers {
+  const sharers = exactAmounts ? sharersByAmounts(exactAmounts, claims) : sharersByShares(shares, claims);
   // Two people can each take the other out of a split at the same time.
   return sharers.personIds.length > 0
     ? sharers
     : { personIds: [claims.personOf(payerId)], weights: [1], even: true };
 }
 
-/** Where the spare units start. It rests on the id alone (FNV-1a), so no other expense or device can move it. */
+/** Where the spare units start. A hash (FNV-1a) of the id's end, so no other expense or device moves it. */
 function turnOf(id: string): number {
   let hash = 0x811c9dc5;
-  for (let index = 0; index < id.length; index += 1)
+  for (let index = Math.max(0, id.length - 8); index < id.length; index += 1)
     hash = Math.imul(hash ^ id.charCodeAt(index), 0x01000193);
   return hash >>> 8;
 }

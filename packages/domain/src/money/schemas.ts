@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { allowedDecimals, isCurrency } from './currency';
 import { AMOUNT_LIMIT, canonical, decimalsOf, sumOf } from './decimal';
 
+export const AMOUNT_DECIMALS = 3;
 export const RATE_DECIMALS = 10;
 export const FORMER_RATE_DECIMALS = 30;
 
@@ -22,7 +23,7 @@ const boundedDecimal = (noun: string, decimals: number) =>
     .refine((value) => decimalsOf(value) <= decimals, stopWith(`Use at most ${decimals} decimals`));
 
 export const currencySchema = z.string('Choose a currency').refine(isCurrency, stopWith('Choose a currency'));
-export const amountSchema = boundedDecimal('an amount', 3);
+export const amountSchema = boundedDecimal('an amount', AMOUNT_DECIMALS);
 export const rateSchema = boundedDecimal('a rate', RATE_DECIMALS);
 
 /** A product of rates, which needs more digits than one that is typed. */
