@@ -10,7 +10,8 @@ import { Text } from './Text';
 
 const ART = { width: 260, height: 96 };
 const HALO = 84;
-const { dot } = routeMark(ART.width, ART.height, 0.5);
+const STOP = 10;
+const { start, dot, end } = routeMark(ART.width, ART.height, 0.5);
 
 interface Props {
   icon: LucideIcon;
@@ -30,6 +31,8 @@ export function EmptyState({ icon, title, hint, children }: Props) {
     >
       <View style={ART}>
         <RouteLine progress={0.5} height={ART.height} tone="text" />
+        <View style={[styles.stop, styles.start]} />
+        <View style={[styles.stop, styles.end]} />
         <View style={styles.halo}>
           <View style={styles.disc}>
             <Icon icon={icon} size={28} tone="onMain" />
@@ -67,7 +70,17 @@ const useStyles = themedStyles((palette) => ({
     padding: 9,
     borderRadius: radius.pill,
     borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
+  },
+  stop: { position: 'absolute', width: STOP, height: STOP, margin: -STOP / 2, borderRadius: radius.pill },
+  start: { left: start.x, top: start.y, backgroundColor: palette.muted },
+  end: {
+    left: end.x,
+    top: end.y,
+    borderWidth: 2,
     borderColor: palette.inputEdge,
+    backgroundColor: palette.card,
   },
   disc: {
     flex: 1,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, space } from '../theme/metrics';
 import { themedStyles } from '../theme/themedStyles';
@@ -27,6 +27,8 @@ export function Screen({ header, footer, scroll, children }: Props) {
       {header}
       {scroll ? (
         <ScrollView
+          // Lets a browser's keyboard scroll a page that has no controls.
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.scrolled, !footer && { paddingBottom: bottom + space.lg }]}
         >

@@ -17,5 +17,11 @@ export function routeMark(width: number, height: number, progress: number) {
     }).join('');
   // The dot stays clear of the edges, so that it is whole on the first and the last day.
   const today = 0.08 + 0.84 * Math.min(1, Math.max(0, progress));
-  return { behind: path(0, today), ahead: path(today, 1), dot: pointAt(today) };
+  return {
+    behind: path(0, today),
+    ahead: path(today, 1),
+    start: pointAt(0),
+    dot: pointAt(today),
+    end: pointAt(1),
+  };
 }

@@ -19,8 +19,9 @@ export function useLeaveGuard(hasChanges: boolean) {
   const navigation = useNavigation();
   const finished = useRef(false);
 
-  usePreventRemove(hasChanges, async ({ data }) => {
-    if (finished.current || (await askToDiscard())) navigation.dispatch(data.action);
+  usePreventRemove(hasChanges, ({ data }) => {
+    if (finished.current) navigation.dispatch(data.action);
+    else void askToDiscard().then((discard) => discard && navigation.dispatch(data.action));
   });
 
   const leave = useCallback(

@@ -22,5 +22,5 @@ export function useSingleRun<Args extends unknown[]>(action: (...args: Args) => 
     }
   }
 
-  return { run, busy };
+  return { run: (...args: Args) => void run(...args), busy };
 }

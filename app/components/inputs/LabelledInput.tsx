@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
   input: { flex: 1, alignSelf: 'stretch', paddingHorizontal: space.md, paddingVertical: space.sm },
   large: { ...weights.bold, fontSize: 22, fontVariant: ['tabular-nums'] },
   multiline: { minHeight: 88, maxHeight: 180, paddingVertical: space.md, textAlignVertical: 'top' },
-  prefix: { paddingLeft: space.md, marginRight: -space.xs },
-  suffix: { paddingRight: space.md },
+  prefix: { lineHeight: 19, paddingLeft: space.md, marginRight: -space.xs },
+  suffix: { lineHeight: 19, paddingRight: space.md },
 });
