@@ -1,0 +1,34 @@
+import type { SharedCollection } from '@wayhuddle/domain';
+import { showToast } from '../components/overlays/toasts';
+import { UNDO_MS } from '../sync/engine';
+import { attempt } from './attempt';
+import { orStorageFull } from './errors';
+import { setDeleted } from './records';
+import { account } from './runtime';
+
+/** Brings a record back: unseen by others while its deletion is still held, and as a change of its own after that. */
+export async function restoreRecord(
+  collection: SharedCollection,
+  tripId: string,
+  recordId: string,
+): Promise<void> {
+  const wasHeld = await account().engine.undo({ collection, tripId, recordId });
+  if (!wasHeld) await setDeleted(collection, tripId, recordId, false);
+}
+
+/** Deletes a record on this device at once, and for the group when its Undo toast has run out. */
+export async function deleteWithUndo(
+  collection: SharedCollection,
+  tripId: string,
+  recordId: string,
+  name: string,
+): Promise<void> {
+  await orStorageFull(account().engine.hold({ collection, tripId, recordId, changes: { deleted: true } }));
+  showToast({
+    message: `Deleted “${name}”`,
+    actionLabel: 'Undo',
+    onAction: () => attempt(restoreRecord(collection, tripId, recordId)),
+    durationMs: UNDO_MS,
+    countdown: true,
+  });
+}

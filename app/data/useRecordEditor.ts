@@ -1,0 +1,40 @@
+import type { FieldsOf, RecordOf, SharedCollection } from '@wayhuddle/domain';
+import { useState } from 'react';
+import type { EditorParams } from '../navigation/routes';
+import { newId } from '../services/ids';
+import { createRecords, type NewFields, updateRecords } from './records';
+import { useViewOf } from './views';
+
+export interface RecordEditor<C extends SharedCollection> {
+  /** The record when the editor opened; undefined for a new one. */
+  opened: RecordOf<C> | undefined;
+  /** The record now, which someone else may have changed or deleted. */
+  current: RecordOf<C> | undefined;
+  /** What the form starts from, to be laid over its defaults. */
+  startingValues: Partial<FieldsOf<C>>;
+  /** Saving a record that was deleted meanwhile brings it back, so that no typing is lost. */
+  save: (fields: NewFields<C>) => Promise<void>;
+}
+
+export function useRecordEditor<C extends SharedCollection>(
+  collection: C,
+  { tripId, recordId, draft }: EditorParams<C>,
+): RecordEditor<C> {
+  // The id is fixed on opening, so saving twice cannot make two records.
+  const [id] = useState(() => recordId ?? newId());
+  const latest = useViewOf(collection, tripId, ({ records }) => records.find((record) => record.id === id));
+  const [opened] = useState(latest);
+
+  const save = (fields: NewFields<C>) => {
+    if (!opened) return createRecords(collection, tripId, [{ ...fields, id }]);
+    const before = { ...opened, deleted: latest?.deleted ?? false };
+    const after = { ...(fields as FieldsOf<C>), deleted: false };
+    return updateRecords(collection, tripId, [{ before, after }]);
+  };
+  return {
+    opened,
+    current: opened && latest,
+    startingValues: { ...opened, ...draft } as Partial<FieldsOf<C>>,
+    save,
+  };
+}

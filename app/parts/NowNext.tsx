@@ -1,0 +1,3 @@
+export function NowNext(_props: { tripId: string; onBanner?: boolean }) {
+  return null;
+}

@@ -1,0 +1,18 @@
+import { useState } from 'react';
+import { useSingleRun } from '../components/hooks/useSingleRun';
+import { describeError } from '../data/errors';
+
+/** An action behind a button: it runs once at a time, and its failure becomes an `error` to show. */
+export function useAction<Args extends unknown[]>(action: (...args: Args) => unknown) {
+  const [failure, setFailure] = useState<unknown>();
+  const clearError = () => setFailure(undefined);
+  const { run, busy } = useSingleRun(async (...args: Args) => {
+    clearError();
+    try {
+      await action(...args);
+    } catch (error) {
+      setFailure(error);
+    }
+  });
+  return { run, busy, failure, error: failure ? describeError(failure) : undefined, clearError };
+}

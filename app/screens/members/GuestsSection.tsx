@@ -1,0 +1,3 @@
+export function GuestsSection(_props: { tripId: string }) {
+  return null;
+}

@@ -1,0 +1,22 @@
+import { EditorScreen } from '../../components/EditorScreen';
+import { useLeaveGuard } from '../../components/hooks/useLeaveGuard';
+import { updateProfile } from '../../data/profile';
+import type { ScreenProps } from '../../navigation/routes';
+import { ProfileFields, useProfileForm } from '../../parts/ProfileForm';
+import { useAction } from '../../parts/useAction';
+
+export function ProfileEditor({ navigation }: ScreenProps<'ProfileEditor'>) {
+  const { control, handleSubmit, formState } = useProfileForm();
+  const { leave } = useLeaveGuard(formState.isDirty);
+  const save = useAction(
+    handleSubmit(async (values) => {
+      await updateProfile(values);
+      leave();
+    }),
+  );
+  return (
+    <EditorScreen title="Your profile" onClose={navigation.goBack} onSave={save.run} error={save.error}>
+      <ProfileFields control={control} />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import { maxLength } from '@wayhuddle/domain';
+import { Controller } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { EditorScreen } from '../../components/EditorScreen';
+import { ControlledInput } from '../../components/inputs/ControlledInput';
+import { DayInput } from '../../components/inputs/DayInput';
+import type { ScreenProps } from '../../navigation/routes';
+import { CurrencyInput } from '../../parts/CurrencyInput';
+import { space } from '../../theme/metrics';
+import { SwitchRateInput } from './SwitchRateInput';
+import { useTripEditor } from './useTripEditor';
+
+export function TripEditor(props: ScreenProps<'TripEditor'>) {
+  const { control, opened, homeCurrency, currency, needsRate, save, setStartDate } = useTripEditor(props);
+  return (
+    <EditorScreen
+      title={opened ? 'Edit trip' : 'New trip'}
+      onClose={props.navigation.goBack}
+      onSave={save.run}
+      error={save.error}
+    >
+      <ControlledInput
+        control={control}
+        name="name"
+        label="Trip name"
+        placeholder="Where are you going?"
+        limit={maxLength.tripName}
+        autoFocus={!opened}
+      />
+      <View style={styles.dates}>
+        <Controller
+          control={control}
+          name="startDate"
+          render={({ field, fieldState }) => (
+            <DayInput
+              label="Start date"
+              value={field.value}
+              onChange={setStartDate}
+              error={fieldState.error?.message}
+              style={styles.date}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="endDate"
+          render={({ field, fieldState }) => (
+            <DayInput
+              label="End date"
+              value={field.value}
+              onChange={(day) => {
+                field.onChange(day);
+                field.onBlur();
+              }}
+              error={fieldState.error?.message}
+              style={styles.date}
+            />
+          )}
+        />
+      </View>
+      <Controller
+        control={control}
+        name="currency"
+        render={({ field }) => (
+          <CurrencyInput
+            label="Trip currency"
+            hint="Totals and balances are in this currency. An expense can be in any."
+            value={field.value}
+            onChange={field.onChange}
+            likely={{ title: 'Suggested', currencies: [opened?.currency, homeCurrency] }}
+          />
+        )}
+      />
+      {needsRate && opened && <SwitchRateInput control={control} from={opened.currency} to={currency} />}
+    </EditorScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  dates: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  date: { flex: 1, minWidth: 160 },
+});

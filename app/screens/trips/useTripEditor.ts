@@ -1,0 +1,103 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  addDays,
+  changeTripCurrency,
+  daysBetween,
+  readRate,
+  type Trip,
+  type TripDetails,
+  tripDetailsSchema,
+} from '@wayhuddle/domain';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { useLeaveGuard } from '../../components/hooks/useLeaveGuard';
+import { choose } from '../../components/overlays/dialogs';
+import { useProfile } from '../../data/profile';
+import { createTrip, moveStops, updateTrip, useTripIfAny } from '../../data/trips';
+import { useRecords, useViewOf } from '../../data/views';
+import { today } from '../../locale/dates';
+import { deviceLocale } from '../../locale/device';
+import { countOf } from '../../locale/words';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAction } from '../../parts/useAction';
+
+const DEFAULT_NIGHTS = 6;
+
+const formSchema = tripDetailsSchema.safeExtend({ rate: z.string() });
+
+const askToMoveStops = (count: number, days: number) =>
+  choose({
+    title: 'Move the stops too?',
+    message: `The trip now starts ${countOf(Math.abs(days), 'day')} ${days > 0 ? 'later' : 'earlier'}. Its ${countOf(count, 'stop')} can move with it. No stop is deleted either way.`,
+    choices: [
+      { value: true, label: 'Move stops' },
+      { value: false, label: 'Keep their dates' },
+    ],
+  });
+
+/** Deleted records count, since they can be restored, and so do any that have not been fetched yet. */
+function useHasMoney(tripId: string): boolean {
+  const hasAny = ({ state, records }: { state: string; records: readonly unknown[] }) =>
+    state !== 'ready' || records.length > 0;
+  const hasExpenses = useViewOf('expenses', tripId, hasAny);
+  return useViewOf('payments', tripId, hasAny) || hasExpenses;
+}
+
+export function useTripEditor({ navigation, route }: ScreenProps<'TripEditor'>) {
+  const { tripId = '', draft } = route.params;
+  const [opened] = useState(useTripIfAny(tripId));
+  const homeCurrency = useProfile()?.homeCurrency;
+  const stopCount = useRecords('stops', tripId).records.length;
+  const hasMoney = useHasMoney(tripId);
+
+  const {
+    name = '',
+    startDate = today(),
+    endDate = addDays(startDate, DEFAULT_NIGHTS),
+    ...start
+  } = { ...opened, ...draft };
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { name, startDate, endDate, currency: start.currency ?? homeCurrency ?? 'USD', rate: '' },
+  });
+  const { leave } = useLeaveGuard(form.formState.isDirty || draft !== undefined);
+  const currency = useWatch({ control: form.control, name: 'currency' });
+  const needsRate = opened !== undefined && hasMoney && currency !== opened.currency;
+
+  async function saveChanges(trip: Trip, details: TripDetails, rateText: string) {
+    const rate = needsRate ? readRate(rateText, deviceLocale.tag) : undefined;
+    if (rate && !rate.ok) return form.setError('rate', { message: rate.reason }, { shouldFocus: true });
+    const shift = daysBetween(trip.startDate, details.startDate);
+    const shouldMove = shift !== 0 && stopCount > 0 && (await askToMoveStops(stopCount, shift));
+    if (shouldMove === null) return;
+
+    const { formerRates } =
+      currency === trip.currency ? trip : changeTripCurrency(trip, currency, rate?.value ?? null);
+    await updateTrip(trip, { ...details, formerRates });
+    if (shouldMove) await moveStops(trip.id, shift);
+    leave();
+  }
+
+  const save = useAction(
+    form.handleSubmit(async ({ rate, ...details }) => {
+      if (opened) return saveChanges(opened, details, rate);
+      const createdId = await createTrip(details);
+      leave(() => navigation.replace('TripHome', { tripId: createdId }));
+    }),
+  );
+
+  /** Until the end is chosen by hand, it follows the start so that the trip keeps its length. */
+  function setStartDate(day: string) {
+    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+    const follows = !form.getFieldState('endDate').isTouched;
+    form.setValue('startDate', day, options);
+    form.setValue(
+      'endDate',
+      follows ? addDays(day, daysBetween(startDate, endDate)) : form.getValues('endDate'),
+      options,
+    );
+  }
+
+  return { control: form.control, opened, homeCurrency, currency, needsRate, save, setStartDate };
+}

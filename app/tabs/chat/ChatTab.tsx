@@ -1,0 +1,5 @@
+import type { TabProps } from '../../navigation/routes';
+
+export function ChatTab(_props: TabProps) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ScreenProps } from '../../navigation/routes';
+
+export function ChecklistItemEditor(_props: ScreenProps<'ChecklistItemEditor'>) {
+  return null;
+}

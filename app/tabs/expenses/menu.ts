@@ -1,0 +1,3 @@
+import type { MenuAction } from '../../components/overlays/MenuSheet';
+
+export const expensesMenu = (_tripId: string): MenuAction[] => [];
