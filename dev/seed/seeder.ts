@@ -96,7 +96,7 @@ export function createSeeder({ auth, db }: Admin) {
   }
 
   async function invite({ id: tripId, ownerId }: Trip, fields: Partial<Invite> = {}): Promise<Invite> {
-    const record = {
+    const { code, ...record } = {
       code: randomText(INVITE_ALPHABET, INVITE_CODE_LENGTH),
       tripId,
       createdBy: ownerId,
@@ -105,8 +105,8 @@ export function createSeeder({ auth, db }: Admin) {
       ...fields,
     };
     const createdAt = record.expiresAt - INVITE_LIFE_MS;
-    await db.doc(`invites/${record.code}`).set(toTopLevelDocument({ ...record, createdAt }));
-    return record;
+    await db.doc(`invites/${code}`).set(toTopLevelDocument({ ...record, createdAt }));
+    return { code, ...record };
   }
 
   return {

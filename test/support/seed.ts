@@ -1,13 +1,24 @@
+import { randomInt } from 'node:crypto';
 import type { Profile, RecordOf, Trip, TripCollection } from '@wayhuddle/domain';
 import { connectAdmin } from '../../dev/seed/admin';
+import { at } from '../../dev/seed/defaults';
 import { fromDocument } from '../../dev/seed/documents';
 import { createSeeder } from '../../dev/seed/seeder';
+import type { LandmarkName } from '../../dev/stand-ins/landmarks';
 import { backend } from './backend';
 
 export { at, newEmail, newId } from '../../dev/seed/defaults';
 
 export const admin = connectAdmin(backend);
 export const seed = createSeeder(admin);
+
+/** Like `at`, but up to 100 m away, so that `match` picks this place's requests out of the router's log. */
+export function near(landmark: LandmarkName) {
+  const place = at(landmark);
+  const shifted = (degrees: number) => (degrees + randomInt(1, 700) / 1e6).toFixed(6);
+  const [lat, lng] = [shifted(place.lat), shifted(place.lng)];
+  return { ...place, lat: Number(lat), lng: Number(lng), match: `${lng},${lat}` };
+}
 
 async function document(path: string) {
   const snapshot = await admin.db.doc(path).get();

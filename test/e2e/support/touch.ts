@@ -1,0 +1,73 @@
+import { setTimeout as holdFor } from 'node:timers/promises';
+import type { Locator } from '@playwright/test';
+
+const MOVE_STEPS = 12;
+const LONG_PRESS_MS = 700;
+
+interface Position {
+  x: number;
+  y: number;
+}
+
+async function centreOf(target: Locator): Promise<Position> {
+  const box = await target.boundingBox();
+  if (!box) throw new Error(`${target} is not on screen`);
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+/** Puts a finger on the middle of `target`, with the browser's real touch events. */
+export async function touch(target: Locator) {
+  const page = target.page();
+  const session = await page.context().newCDPSession(page);
+  async function send(type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: Position[]) {
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await page.evaluate('new Promise(requestAnimationFrame)');
+  }
+
+  await target.scrollIntoViewIfNeeded();
+  let position = await centreOf(target);
+  await send('touchStart', position);
+
+  async function moveBy({ x = 0, y = 0 }: Partial<Position>) {
+    for (let step = 0; step < MOVE_STEPS; step++) {
+      position = { x: position.x + x / MOVE_STEPS, y: position.y + y / MOVE_STEPS };
+      await send('touchMove', position);
+    }
+  }
+  return {
+    moveBy,
+    async moveTo(destination: Locator, { x = 0, y = 0 }: Partial<Position> = {}) {
+      const centre = await centreOf(destination);
+      await moveBy({ x: centre.x + x - position.x, y: centre.y + y - position.y });
+    },
+    async lift() {
+      await send('touchEnd');
+      // Left attached, it makes a page that restarts offline believe that it is online.
+      await session.detach();
+    },
+  };
+}
+
+export async function swipe(target: Locator, distance: Partial<Position>): Promise<void> {
+  const finger = await touch(target);
+  await finger.moveBy(distance);
+  await finger.lift();
+}
+
+export async function longPress(target: Locator): Promise<void> {
+  const finger = await touch(target);
+  await holdFor(LONG_PRESS_MS);
+  await finger.lift();
+}
+
+/** Drops `source` on the middle of `destination`, or `x` and `y` away from it. */
+export async function drag(
+  source: Locator,
+  destination: Locator,
+  { pressFirst = false, ...offset }: Partial<Position> & { pressFirst?: boolean } = {},
+): Promise<void> {
+  const finger = await touch(source);
+  if (pressFirst) await holdFor(LONG_PRESS_MS);
+  await finger.moveTo(destination, offset);
+  await finger.lift();
+}
