@@ -45,14 +45,14 @@ export function InviteCard({ trip }: { trip: Trip }) {
             icon={KeyRound}
             disabled={invite === 'loading'}
             busy={create.busy}
-            onPress={() => void create.run()}
+            onPress={() => create.run()}
           />
         </>
       ) : (
         <>
           <LiveCode invite={invite} tripName={trip.name} />
           <ErrorText message={revoke.error} />
-          <Button variant="quietDanger" label="Revoke" busy={revoke.busy} onPress={() => void revoke.run()} />
+          <Button variant="quietDanger" label="Revoke" busy={revoke.busy} onPress={() => revoke.run()} />
         </>
       )}
     </Card>

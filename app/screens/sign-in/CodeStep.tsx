@@ -48,12 +48,12 @@ export function CodeStep({ email, onChangeEmail }: Props) {
         autoComplete="one-time-code"
         inputStyle={styles.code}
         onChangeText={onType}
-        onSubmitEditing={() => void verify.run()}
+        onSubmitEditing={() => verify.run()}
       />
       <Button
         label={verify.error && !(verify.failure instanceof Refusal) ? 'Try again' : 'Sign in'}
         busy={verify.busy}
-        onPress={() => void verify.run()}
+        onPress={() => verify.run()}
       />
       <View style={styles.otherWays}>
         <ResendButton email={email} onSent={startOver} />

@@ -43,12 +43,12 @@ export function EmailStep({ email, onSent }: Props) {
         autoCorrect={false}
         enterKeyHint="send"
         onChangeText={send.clearError}
-        onSubmitEditing={() => void send.run()}
+        onSubmitEditing={() => send.run()}
       />
       <Button
         label={send.error && !wasRefused ? 'Try again' : 'Send code'}
         busy={send.busy}
-        onPress={() => void send.run()}
+        onPress={() => send.run()}
       />
       {wasRefused && (
         <Button

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { Button } from '../../components/Button';
 import { useSingleRun } from '../../components/hooks/useSingleRun';
 import { showToast } from '../../components/overlays/toasts';
-import { attempt } from '../../data/attempt';
+import { showFailure } from '../../data/attempt';
 import { requestSignInCode } from '../../data/session';
 
 export function ResendButton({ email, onSent }: { email: string; onSent: () => void }) {
@@ -16,12 +16,13 @@ export function ResendButton({ email, onSent }: { email: string; onSent: () => v
   }, []);
   const secondsLeft = Math.ceil((SIGN_IN_RESEND_MS - Math.max(0, now - sentAt)) / 1000);
 
-  const resend = useSingleRun(async () => {
+  async function sendAgain() {
     await requestSignInCode(email);
     setSentAt(Date.now());
     onSent();
     showToast({ message: 'A new code is on its way' });
-  });
+  }
+  const resend = useSingleRun(() => sendAgain().catch(showFailure));
 
   return (
     <Button
@@ -29,7 +30,7 @@ export function ResendButton({ email, onSent }: { email: string; onSent: () => v
       label={secondsLeft > 0 ? `Resend in ${secondsLeft} s` : 'Resend'}
       disabled={secondsLeft > 0}
       busy={resend.busy}
-      onPress={() => attempt(resend.run())}
+      onPress={() => resend.run()}
     />
   );
 }

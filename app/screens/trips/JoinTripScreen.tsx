@@ -51,7 +51,7 @@ export function JoinTripScreen({ navigation }: ScreenProps<'JoinTrip'>) {
         autoCorrect={false}
         enterKeyHint="go"
         onChangeText={join.clearError}
-        onSubmitEditing={() => void join.run()}
+        onSubmitEditing={() => join.run()}
       />
     </EditorScreen>
   );
