@@ -4,6 +4,7 @@ import { keyFor } from '../../../server/src/store/rateLimits';
 import { lastCodeFor } from '../../support/inbox';
 import { openLink } from '../../support/link';
 import { admin } from '../../support/seed';
+import { endTouchSession } from './touch';
 
 /** Parallel calls make the emulator start more workers, which takes a busy machine a while. */
 const SIGN_IN_STEP_MS = 40_000;
@@ -72,7 +73,12 @@ export async function createPhone(browser: Browser, appUrl: string, options: Pho
     tab,
     goOffline: () => setOffline(true),
     goOnline: () => setOffline(false),
-    restart: async () => void (await page.goto(appUrl)),
+
+    async restart() {
+      await page.goto('about:blank');
+      await endTouchSession(page);
+      await page.goto(appUrl);
+    },
 
     async signIn(email: string) {
       // A second phone need not sit out the 30 seconds between codes.

@@ -1,5 +1,5 @@
 import { setTimeout as holdFor } from 'node:timers/promises';
-import type { Locator } from '@playwright/test';
+import type { CDPSession, Locator, Page } from '@playwright/test';
 
 const MOVE_STEPS = 12;
 const LONG_PRESS_MS = 700;
@@ -7,6 +7,14 @@ const LONG_PRESS_MS = 700;
 interface Position {
   x: number;
   y: number;
+}
+
+const sessions = new WeakMap<Page, CDPSession>();
+
+/** Call between pages: an offline page believes it is online if it loads with a session attached, or loses one. */
+export async function endTouchSession(page: Page): Promise<void> {
+  await sessions.get(page)?.detach();
+  sessions.delete(page);
 }
 
 async function centreOf(target: Locator): Promise<Position> {
@@ -18,7 +26,8 @@ async function centreOf(target: Locator): Promise<Position> {
 /** Puts a finger on the middle of `target`, with the browser's real touch events. */
 export async function touch(target: Locator) {
   const page = target.page();
-  const session = await page.context().newCDPSession(page);
+  const session = sessions.get(page) ?? (await page.context().newCDPSession(page));
+  sessions.set(page, session);
   async function send(type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: Position[]) {
     await session.send('Input.dispatchTouchEvent', { type, touchPoints });
     await page.evaluate('new Promise(requestAnimationFrame)');
@@ -40,11 +49,7 @@ export async function touch(target: Locator) {
       const centre = await centreOf(destination);
       await moveBy({ x: centre.x + x - position.x, y: centre.y + y - position.y });
     },
-    async lift() {
-      await send('touchEnd');
-      // Left attached, it makes a page that restarts offline believe that it is online.
-      await session.detach();
-    },
+    lift: () => send('touchEnd'),
   };
 }
 
