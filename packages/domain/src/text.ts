@@ -9,13 +9,27 @@ export const toAsciiDigits = (text: string): string =>
     return String(place % 10);
   });
 
+/** Letters that Unicode does not split into a base and an accent. */
+const plainLetters: Record<string, string> = {
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ς: 'σ',
+};
+
 /** Text without letter case or accents, for searching. Hangul and kana keep their syllables. */
 export const foldForSearch = (text: string): string =>
   text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .normalize('NFC')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[łøđħıßæœς]/g, (letter) => plainLetters[letter] ?? letter);
 
 /** Orders by code unit, which unlike `localeCompare` is the same on every device. */
 export const compareText = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
