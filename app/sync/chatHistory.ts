@@ -16,9 +16,10 @@ export class ChatHistory {
     private readonly onStored: (scope: Scope, messages: AnyRecord[]) => Promise<void>,
   ) {}
 
-  async begin(tripId: string): Promise<void> {
+  async begin(tripId: string, signal: AbortSignal): Promise<void> {
     const shelf = this.local.shelf(chatScope(tripId));
     const page = await this.remote.olderMessages(tripId, null, FIRST_PAGE);
+    if (signal.aborted) return;
     await shelf.startFrom(page);
     await this.onStored(chatScope(tripId), page.records);
   }

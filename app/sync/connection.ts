@@ -33,7 +33,7 @@ export class Connection {
     server: Remote,
     private readonly ports: ConnectionPorts,
   ) {
-    const { replica, clock, isOnline, isOpen, failed, recovered } = ports;
+    const { userId, replica, clock, isOnline, isOpen, failed, recovered } = ports;
     const remote = (this.remote = timedRemote(server, clock));
     this.history = new ChatHistory(remote, replica.local, (scope, page) => replica.settleEchoes(scope, page));
     this.push = new Push({
@@ -45,6 +45,7 @@ export class Connection {
     });
     this.pull = new Pull({
       remote,
+      userId,
       local: replica.local,
       history: this.history,
       now: () => clock.now(),
@@ -59,9 +60,9 @@ export class Connection {
     this.push.restart();
     return this.oneRenewal(async () => {
       this.pull.stop();
-      await this.remote.reconnect().finally(() => {
-        if (!this.isStopped) this.pull.restart();
-      });
+      // Without a new connection the listeners still resume, only later.
+      await this.remote.reconnect().catch(() => undefined);
+      if (!this.isStopped) this.pull.restart();
     });
   }
 
@@ -78,7 +79,8 @@ export class Connection {
       if (!this.isStopped) await replica.settle(outcomes);
     } catch (error) {
       if (!(error instanceof Refusal) || this.isStopped) throw error;
-      await replica.loseTrip(lane[0].tripId);
+      // Otherwise this is old news, and the trip may have been joined again since.
+      if (replica.outbox.entries.includes(lane[0])) await replica.loseTrip(lane[0].tripId);
     }
   }
 }

@@ -52,7 +52,7 @@ export class SyncEngine {
         onView(scope, this.view(scope));
         if (scope.collection === 'trips') this.connection?.pull.reconcile();
       },
-      damaged: (scope) => this.connection?.pull.refetch(scope),
+      outdated: (scope) => this.connection?.pull.refetch(scope),
       outboxChanged: () => this.report(),
       notice: onNotice,
     });
@@ -86,6 +86,7 @@ export class SyncEngine {
     this.connection?.stop();
     this.connection = undefined;
     this.holdTimers.forEach((timer) => clearTimeout(timer));
+    this.flushes.forEach((check) => check());
     this.options.vault.close();
   }
 
@@ -120,7 +121,7 @@ export class SyncEngine {
     const shelf = this.replica.local.shelf(chatScope(tripId));
     const suffice = (records: AnyRecord[]) => enough(records as Message[]);
     await shelf.show(suffice);
-    if (!shelf.historyCursor || !this.connection || suffice(shelf.records())) return;
+    if (shelf.isWhole || !this.connection || suffice(shelf.records())) return;
     await this.connection.history.fetchOlder(tripId).then(
       () => this.showMessages(tripId, enough),
       () => undefined,
@@ -137,7 +138,7 @@ export class SyncEngine {
     this.send(await this.replica.outbox.add(() => changes.map((change) => this.stamp(change))));
   }
 
-  /** Submits a change in place of whatever is waiting for its record. */
+  /** Submits a retraction or a read marker in place of whatever is waiting for its record. */
   async supersede(change: Change): Promise<void> {
     this.send(await this.replica.outbox.supersede(() => this.stamp(change)));
   }

@@ -65,7 +65,7 @@ export class Outbox {
       const next = make();
       const [first, ...others] = this.entries.filter((entry) => isSameRecord(entry, next));
       if (!first) return this.append([next]);
-      const entry = { ...first, ...next };
+      const entry = { ...first, ...next, initial: next.initial ?? first.initial };
       await this.store([entry]);
       await this.vault.remove(others.map(({ key }) => key));
       this.swap([first, ...others], [entry]);

@@ -15,6 +15,7 @@ const isListenedInFull = ({ collection }: Scope) =>
 
 interface PullPorts {
   remote: Remote;
+  userId: string;
   local: LocalCopy;
   history: ChatHistory;
   now(): number;
@@ -80,7 +81,11 @@ export class Pull {
   private subscribe(scope: Scope, isLive: boolean): void {
     this.subscriptions.get(pathOf(scope))?.stop();
     const stop = keepTrying(async (signal) => {
-      await this.follow(scope, isLive, signal);
+      await this.follow(scope, isLive, signal).catch(async (error: unknown) => {
+        // A trip can be adopted just after the trips listener has reported it gone.
+        if (scope.collection === 'members') await this.loseIfShutOut(scope.tripId, signal);
+        throw error;
+      });
       subscription.isDone = !signal.aborted;
     });
     const subscription: Subscription = { scope, isLive, isDone: false, stop };
@@ -91,11 +96,11 @@ export class Pull {
     const { local, history } = this.ports;
     const shelf = local.shelf(scope);
     const isChat = scope.collection === 'messages';
-    if (isChat && (await shelf.readCursor()) === null) await history.begin(scope.tripId);
+    if (isChat && (await shelf.readCursor()) === null) await history.begin(scope.tripId, signal);
     const cursor = await shelf.readCursor();
     if (signal.aborted) return;
     if (isListenedInFull(scope)) return this.listen(scope, null, isLive, signal);
-    if (!isLive && !isChat && cursor) return;
+    if (!isLive && !isChat && cursor !== null) return;
 
     const stopFilling = isChat && isLive ? history.fill(scope.tripId) : undefined;
     await this.listen(scope, Math.max(0, (cursor ?? 0) - OVERLAP_MS), isLive, signal).finally(stopFilling);
@@ -125,18 +130,19 @@ export class Pull {
 
   private async store(scope: Scope, { records, syncedAt }: Snapshot, listener: AbortSignal): Promise<void> {
     if (listener.aborted) return;
-    const { local, remote } = this.ports;
+    const { local } = this.ports;
     const shelf = local.shelf(scope);
     await this.ports.accept(scope, records);
-    // At least 1, because 0 marks a collection that has to be fetched again.
-    await shelf.advance(isListenedInFull(scope) ? 1 : Math.max(syncedAt, 1), listener);
+    await shelf.advance(isListenedInFull(scope) ? 0 : syncedAt, listener);
 
     const listed = new Set(records.map(({ id }) => id));
     if (scope.collection === 'members') await shelf.remove(({ id }) => !listed.has(id));
     if (scope.collection !== 'trips') return;
     // The snapshot may predate a trip that was just created or joined, so absence alone proves nothing.
-    for (const { id } of local.trips()) {
-      if (!listed.has(id) && (await isShutOut(remote, id))) await this.ports.loseTrip(id);
-    }
+    for (const { id } of local.trips()) if (!listed.has(id)) await this.loseIfShutOut(id, listener);
+  }
+
+  private async loseIfShutOut(tripId: string, signal: AbortSignal): Promise<void> {
+    if ((await isShutOut(this.ports, tripId)) && !signal.aborted) await this.ports.loseTrip(tripId);
   }
 }

@@ -6,19 +6,18 @@ import { createsTrip, type Entry, isSameRecord, Outbox } from './outbox';
 import { applyEntry, overlay } from './overlay';
 import { pathOf, profileScope, type Scope, tripsScope } from './ports';
 import type { Outcome } from './send';
+import type { ShelfEvents } from './shelf';
 import type { Vault } from './vault';
 
 export interface View<C extends Collection = Collection> {
   records: readonly RecordOf<C>[];
-  /** `unread` until it is read from storage; `unfetched` while the server's copy has never arrived. */
+  /** `unread` until it is read from storage; `unfetched` while the server's copy has not arrived, or was damaged. */
   state: 'unread' | 'unfetched' | 'ready';
   /** False for a chat with older messages still in storage or on the server. */
   isWhole: boolean;
 }
 
-interface ReplicaEvents {
-  changed(scope: Scope): void;
-  damaged(scope: Scope): void;
+interface ReplicaEvents extends ShelfEvents {
   outboxChanged(): void;
   notice(notice: Notice): void;
 }
@@ -29,6 +28,8 @@ export class Replica {
   readonly outbox: Outbox;
   /** On the server, but kept in the outbox until their records are safely in the confirmed copy. */
   private readonly landed = new WeakSet<Entry>();
+  /** Landed, with their records in the confirmed copy, if only in memory. */
+  private readonly confirmed = new WeakSet<Entry>();
   private readonly views = new Map<string, View>();
   private readonly oneErasure = pLimit(1);
 
@@ -40,12 +41,9 @@ export class Replica {
   ) {
     this.local = new LocalCopy(vault, {
       changed: (scope) => this.touch([scope]),
-      damaged: (scope) => events.damaged(scope),
+      outdated: (scope) => events.outdated(scope),
     });
-    this.outbox = new Outbox(vault, writerId, (entries) => {
-      events.outboxChanged();
-      this.touch(entries);
-    });
+    this.outbox = new Outbox(vault, writerId, (entries) => this.outboxChanged(entries));
   }
 
   async load(): Promise<void> {
@@ -57,7 +55,7 @@ export class Replica {
     if (count > 0) this.events.notice({ type: 'damaged', count });
     this.touch([profileScope, tripsScope]);
     await this.outbox.release(() => true);
-    if (!this.local.shelf(tripsScope).cursor) return;
+    if (this.local.shelf(tripsScope).cursor === null) return;
     for (const tripId of this.local.storedTripIds()) {
       if (!this.find(tripsScope, tripId)) await this.local.eraseTrip(tripId);
     }
@@ -97,17 +95,17 @@ export class Replica {
 
   /** Stores the returned records, and only then drops their entries. */
   async settle(outcomes: Outcome[]): Promise<void> {
-    const current = outcomes.filter(({ entry }) => this.outbox.entries.includes(entry));
+    const current = outcomes
+      .filter(({ entry }) => this.outbox.entries.includes(entry))
+      .map((outcome) => (this.wouldOvertake(outcome.entry) ? { ...outcome, record: undefined } : outcome));
     for (const scope of new Map(current.map(({ entry }) => [entry.collection, entry])).values()) {
+      if (createsTrip(scope)) await this.markEmpty(scope.tripId);
       const inScope = current.filter(({ entry }) => entry.collection === scope.collection);
       await this.local.shelf(scope).put(inScope.flatMap(({ record }) => record ?? []));
     }
 
     const accepted = current.filter(({ refusal }) => !refusal);
-    for (const { entry } of accepted) {
-      if (createsTrip(entry)) await this.markEmpty(entry.tripId);
-      this.landed.add(entry);
-    }
+    for (const { entry } of accepted) this.landed.add(entry);
     await this.rollBack(current);
     const awaitsEcho = ({ entry, record }: Outcome) => entry.collection === 'messages' && !record;
     await this.finish(accepted.filter((outcome) => !awaitsEcho(outcome)).map(({ entry }) => entry));
@@ -127,6 +125,8 @@ export class Replica {
   async forgetTrip(tripId: string): Promise<void> {
     await this.outbox.drop((entry) => entry.tripId === tripId);
     await this.local.eraseTrip(tripId);
+    // A snapshot on its way may still list the trip, or the trip may have been joined again.
+    this.events.outdated(tripsScope);
     this.touch(tripCollections.map((collection) => ({ collection, tripId })));
   }
 
@@ -148,13 +148,27 @@ export class Replica {
     await this.outbox.drop((entry) => doomed.has(entry));
   }
 
+  /** Confirmed messages show before waiting ones, so one that was read back waits for the echo of those before it. */
+  private wouldOvertake(entry: Entry): boolean {
+    if (entry.collection !== 'messages' || !entry.initial) return false;
+    return this.entriesIn(entry).some((other) => other.sequence < entry.sequence && this.landed.has(other));
+  }
+
   /** An entry whose record could not be stored stays, so that a restart still shows the change. */
   private async finish(entries: Entry[]): Promise<void> {
     if (entries.length === 0) return;
-    for (const entry of entries) this.landed.add(entry);
-    const stored = new Set(entries.filter((entry) => this.local.shelf(entry).isWritable));
-    await this.outbox.drop((entry) => stored.has(entry));
-    if (stored.size < entries.length) this.events.outboxChanged();
+    for (const entry of entries) {
+      this.landed.add(entry);
+      this.confirmed.add(entry);
+    }
+    const unstored = entries.filter((entry) => !this.local.shelf(entry).isWritable);
+    await this.outbox.drop((entry) => entries.includes(entry) && !unstored.includes(entry));
+    if (unstored.length > 0) this.outboxChanged(unstored);
+  }
+
+  private outboxChanged(entries: readonly Entry[]): void {
+    this.events.outboxChanged();
+    this.touch(entries);
   }
 
   /** A new trip has nothing to wait for, so its tabs must not show as loading. */
@@ -166,7 +180,7 @@ export class Replica {
 
   private entriesIn(scope: Scope): Entry[] {
     const path = pathOf(scope);
-    return this.outbox.entries.filter((entry) => pathOf(entry) === path);
+    return this.outbox.entries.filter((entry) => pathOf(entry) === path && !this.confirmed.has(entry));
   }
 
   private buildView(scope: Scope): View {

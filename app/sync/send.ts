@@ -10,7 +10,7 @@ import {
 import type { ServerClock } from './clock';
 import { createsTrip, type Entry } from './outbox';
 import { applyEntry } from './overlay';
-import { Denied, type Remote, tripsScope } from './ports';
+import { Denied, profileScope, type Remote, tripsScope } from './ports';
 
 /** With neither record nor refusal, the entry landed and its record will come from the listener. */
 export interface Outcome {
@@ -28,8 +28,11 @@ interface Sender {
 type Batch = [Entry, ...Entry[]];
 
 /** Whether the user has lost the trip: removed from it, or it was deleted. */
-export async function isShutOut(remote: Remote, tripId: string): Promise<boolean> {
-  return (await unlessDenied(remote.read(tripsScope, [tripId]))) === 'denied';
+export async function isShutOut({ remote, userId }: Omit<Sender, 'clock'>, tripId: string): Promise<boolean> {
+  if ((await unlessDenied(remote.read(tripsScope, [tripId]))) !== 'denied') return false;
+  // A server that denies even one's own profile is out of order, which must not cost anyone their outbox.
+  await remote.read(profileScope, [userId]);
+  return true;
 }
 
 async function unlessDenied<Result>(request: Promise<Result>): Promise<Result | 'denied'> {
@@ -47,8 +50,8 @@ function whyDenied({ collection, changes }: Entry): string {
   return 'The server did not accept it';
 }
 
-async function refused({ remote }: Sender, entry: Entry): Promise<Outcome[]> {
-  if (entry.tripId && (await isShutOut(remote, entry.tripId))) {
+async function refused(sender: Sender, entry: Entry): Promise<Outcome[]> {
+  if (entry.tripId && (await isShutOut(sender, entry.tripId))) {
     throw new Refusal('not-member', 'You are no longer in this trip');
   }
   return [{ entry, refusal: whyDenied(entry) }];
@@ -102,16 +105,23 @@ async function sendMessages(sender: Sender, entries: Batch): Promise<Outcome[]> 
 }
 
 async function sendUpdate(sender: Sender, entry: Entry): Promise<Outcome[]> {
-  let lacksServerTime = false;
+  const { remote, userId, clock } = sender;
+  let revRead: number | undefined;
   const record = await unlessDenied(
-    sender.remote.update(entry, entry.recordId, (current) => {
-      lacksServerTime = entry.collection === 'messages' && !current;
-      const merged = applyEntry(current, entry, sender.userId, sender.clock.now());
+    remote.update(entry, entry.recordId, (current) => {
+      revRead = current?.rev;
+      const merged = applyEntry(current, entry, userId, clock.now());
       return merged && merged !== current ? { ...merged, rev: merged.rev + 1 } : current;
     }),
   );
-  if (record === 'denied' || !record) return refused(sender, entry);
-  return [lacksServerTime ? { entry } : { entry, record }];
+  if (record && record !== 'denied') {
+    const lacksServerTime = entry.collection === 'messages' && revRead === undefined;
+    return [lacksServerTime ? { entry } : { entry, record }];
+  }
+
+  // The rules also deny a write that merely lost a race, since its `rev` is then stale.
+  const present = await unlessDenied(remote.read(entry, [entry.recordId]));
+  return present !== 'denied' && present[0]?.rev !== revRead ? [] : refused(sender, entry);
 }
 
 const isNewMessage = ({ collection, initial, changes }: Entry) =>
@@ -123,8 +133,8 @@ function leadingRun([first, ...rest]: Batch, limit: number, belongs: (entry: Ent
 }
 
 /**
- * Sends as much of the head of a lane as one request carries. Rejects when it is unknown what happened,
- * and with a `not-member` refusal when the trip is lost.
+ * Sends as much of the head of a lane as one request carries. An entry without an outcome is to be sent again.
+ * Rejects when it is unknown what happened, and with a `not-member` refusal when the trip is lost.
  */
 export async function sendHead(sender: Sender, lane: Batch): Promise<Outcome[]> {
   const [first] = lane;

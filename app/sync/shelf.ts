@@ -14,7 +14,8 @@ interface Chunk {
 
 export interface ShelfEvents {
   changed(scope: Scope): void;
-  damaged(scope: Scope): void;
+  /** The collection has to be fetched again. */
+  outdated(scope: Scope): void;
 }
 
 const chunksOf = (from: string, records: AnyRecord[]): Required<Chunk>[] =>
@@ -28,7 +29,7 @@ const chunksOf = (from: string, records: AnyRecord[]): Required<Chunk>[] =>
  * to keep in step, and a chat's lowest chunk is also its history cursor.
  */
 export class Shelf {
-  /** The latest `syncedAt` up to which everything is stored: null before the first pull, undefined until read. */
+  /** The latest `syncedAt` up to which everything is stored: null while it must be fetched, undefined until read. */
   cursor: number | null | undefined;
   /** False once a write has failed. The stored copy then stays as it was, and the next launch catches up. */
   isWritable = true;
@@ -115,21 +116,25 @@ export class Shelf {
   /** Moves the cursor forward, unless the listener that vouched for it has been stopped meanwhile. */
   advance(syncedAt: number, listener?: AbortSignal): Promise<void> {
     return this.queue(async () => {
-      if (!listener?.aborted && syncedAt > (this.cursor ?? -1)) await this.setCursor(syncedAt);
+      const before = this.cursor;
+      if (listener?.aborted || syncedAt <= (before ?? -1)) return;
+      await this.setCursor(syncedAt);
+      if (before === null) this.events.changed(this.scope);
     });
   }
 
   /** Begins a chat from its newest page. */
   startFrom(page: HistoryPage): Promise<void> {
     return this.queue(async () => {
-      if (this.cursor !== null) return;
-      await this.vault.remove(this.chunks.map((chunk) => this.keyOf(chunk)));
+      await this.vault.erase(`${this.path}/`);
       const held = this.chunks.flatMap((chunk) => chunk.records ?? []);
       const chunks = this.chunksOfPage(page, held);
       this.chunks = [...chunks];
+      this.storedFrom = '';
       if (this.isShown) this.shownFrom = this.floor;
       for (const chunk of chunks.reverse()) await this.write(chunk);
       await this.setCursor(page.syncedAt);
+      this.events.changed(this.scope);
     });
   }
 
@@ -140,11 +145,11 @@ export class Shelf {
       const newer = this.belowFloor.filter((record) => sortKey(record) < this.floor);
       for (const chunk of this.chunksOfPage(page, newer).reverse()) {
         if (this.isStorable(chunk)) {
-          await this.vault.writeIfRoom([this.pairOf(chunk)]).catch(() => (this.storedFrom = this.floor));
+          await this.vault.writeIfRoom([this.pairOf(chunk)]).catch(() => this.storeOnlyFrom(this.floor));
         }
         this.chunks.unshift(this.isStorable(chunk) ? { from: chunk.from } : chunk);
       }
-      return this.isStorable({ from: this.floor });
+      return this.storedFrom === '';
     });
   }
 
@@ -157,10 +162,13 @@ export class Shelf {
   async giveUpOldestChunk(): Promise<void> {
     const [oldest, next] = this.chunks.filter((chunk) => this.isStorable(chunk));
     if (!oldest || !next) return;
-    await this.read([oldest]);
-    if (next.from > this.storedFrom) this.storedFrom = next.from;
-    const keys = this.vault.keys(this.keyOf({ from: '' }));
-    await this.vault.remove(keys.filter((key) => key < this.keyOf(next)));
+    // It stays in memory. Once it is read, the caller asks again, since it may no longer be the oldest.
+    if (!oldest.records) return this.read([oldest]);
+    this.storeOnlyFrom(next.from);
+    // Lowest first, so that a kill leaves no gap in the chat.
+    for (const key of this.vault.keys(this.keyOf({ from: '' }))) {
+      if (key < this.keyOf(next)) await this.vault.remove([key]);
+    }
   }
 
   /** Stops writing, for good. */
@@ -184,6 +192,10 @@ export class Shelf {
     return this.isWritable && from >= this.storedFrom;
   }
 
+  private storeOnlyFrom(from: string): void {
+    if (from > this.storedFrom) this.storedFrom = from;
+  }
+
   private hidden(): Chunk[] {
     return this.chunks.filter(({ from }) => this.shownFrom === null || from < this.shownFrom);
   }
@@ -200,7 +212,7 @@ export class Shelf {
     return this.inTurn(async () => {
       if (this.cursor === undefined) {
         const [stored] = await this.vault.read(this.vault.keys(`${this.path}/cursor`));
-        this.cursor ??= readStored(z.number(), stored) ?? null;
+        if (this.cursor === undefined) this.cursor = readStored(z.number(), stored) ?? null;
       }
       return task();
     });
@@ -221,9 +233,9 @@ export class Shelf {
   }
 
   private async fetchAgain({ from }: Chunk): Promise<void> {
-    const rewound = this.setCursor(0);
-    this.events.damaged(this.scope);
-    await rewound;
+    this.cursor = null;
+    this.events.outdated(this.scope);
+    await this.vault.remove([`${this.path}/cursor`]);
     await this.write({ from, records: [] });
   }
 
@@ -245,11 +257,9 @@ export class Shelf {
     if (changed) this.events.changed(this.scope);
   }
 
-  private async setCursor(cursor: number): Promise<void> {
-    const isFirst = this.cursor === null;
+  private setCursor(cursor: number): Promise<void> {
     this.cursor = cursor;
-    await this.store(() => (this.isWritable ? [[`${this.path}/cursor`, String(cursor)]] : []));
-    if (isFirst) this.events.changed(this.scope);
+    return this.store(() => (this.isWritable ? [[`${this.path}/cursor`, String(this.cursor)]] : []));
   }
 
   private write(chunk: Required<Chunk>): Promise<void> {

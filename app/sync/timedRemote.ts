@@ -9,8 +9,10 @@ const SLOW = { milliseconds: 25_000 };
 /** Gives every request a time-out, for networks that connect and pass nothing, and sets the clock by each reply. */
 export const timedRemote = (remote: Remote, clock: ServerClock): Remote => ({
   async call(name, input) {
+    const askedAt = clock.now();
     const reply = await pTimeout(remote.call(name, input), SLOW);
-    await clock.learn(reply.serverTime);
+    // A reply can be long on its way, so it only corrects a clock that it proves wrong.
+    if (reply.serverTime < askedAt || reply.serverTime > clock.now()) await clock.learn(reply.serverTime);
     return reply;
   },
   createMessages: (...request) => pTimeout(remote.createMessages(...request), WRITE),

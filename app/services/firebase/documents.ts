@@ -37,10 +37,14 @@ export function readDocuments(
   return { records, syncedAt };
 }
 
+/** Half an emoji is not valid UTF-8. Firestore would fail its write on every retry, and so block the lane. */
+const withWholeCharacters = (_name: string, value: unknown) =>
+  typeof value === 'string' ? value.replace(/[\uD800-\uDFFF]/gu, '\uFFFD') : value;
+
 /** What to write to turn `before` into `record`. Fields that this version of the app does not know stay untouched. */
 export function fieldsToWrite(collection: Collection, record: AnyRecord, before: Fields = {}): Fields {
   const changed = Object.entries(record).filter(([name, value]) => name !== 'id' && value !== before[name]);
-  const fields: Fields = Object.fromEntries(changed);
+  const fields = JSON.parse(JSON.stringify(Object.fromEntries(changed), withWholeCharacters)) as Fields;
   if ('sentAt' in fields) fields.sentAt = serverTimestamp();
   if (typeof fields.lastReadAt === 'number') fields.lastReadAt = toTimestamp(fields.lastReadAt);
   if (!isAccountCollection(collection)) fields.syncedAt = serverTimestamp();

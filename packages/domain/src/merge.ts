@@ -72,12 +72,9 @@ function laterWriteWins(rules: MergeRules, current: Mergeable, edit: Edit, now: 
       merged[field] = value;
     }
   }
-  if (Object.keys(won).length === 0) return current;
-  return {
-    ...merged,
-    updatedAt: Math.max(stamp, current.updatedAt),
-    fieldTimes: { ...current.fieldTimes, ...won },
-  };
+  merged.fieldTimes = { ...current.fieldTimes, ...won };
+  // An edit that lost, or that is sent again after it landed, writes nothing.
+  return isEqual(merged, current) ? current : { ...merged, updatedAt: Math.max(stamp, current.updatedAt) };
 }
 
 function mergeMessage(message: Fields, changes: Fields): Fields {
