@@ -1,11 +1,11 @@
 import { setGlobalOptions } from 'firebase-functions/options';
-import { defineJsonSecret } from 'firebase-functions/params';
+import { defineJsonSecret, defineString } from 'firebase-functions/params';
 import { createFunctions } from './createFunctions';
 import { createProviders } from './providers/createProviders';
 
 // One secret holds every credential, since each is optional and a declared secret must exist.
 const secrets = defineJsonSecret<Record<string, string>>('PROVIDER_SECRETS');
-setGlobalOptions({ secrets: [secrets] });
+setGlobalOptions({ region: defineString('REGION', { default: 'us-central1' }), secrets: [secrets] });
 
 export const {
   requestCode,

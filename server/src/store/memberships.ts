@@ -1,6 +1,6 @@
-import { maxCount, type Member, Refusal, type Trip } from '@wayhuddle/domain';
+import { DAY_MS, maxCount, type Member, Refusal, type Trip } from '@wayhuddle/domain';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
-import { collection, inTrip, nextRev, profileDoc, synced } from './documents';
+import { collection, inTrip, keptFor, nextRev, profileDoc, synced } from './documents';
 import { accountIn } from './profiles';
 import { type Roster, updateRoster } from './trips';
 
@@ -9,15 +9,21 @@ const UNNAMED = 'New member';
 
 export const memberDoc = (tripId: string, userId: string) => inTrip(tripId, 'members').doc(userId);
 
-/** The name under which a person enters one more trip, or a refusal if they may not. */
+/**
+ * The name under which a person enters one more trip, or a refusal if they may not.
+ * It reads and then writes, so it comes between the transaction's other reads and its other writes.
+ */
 export async function admit(transaction: Transaction, userId: string): Promise<string> {
-  const profile = accountIn(await transaction.get(profileDoc(userId)));
+  // One person's admissions take turns on this document, so their trips can be counted without being locked.
+  const turn = collection('rateLimits').doc(`admissions_${userId}`);
+  const [profileSnapshot] = await transaction.getAll(profileDoc(userId), turn);
+  transaction.set(turn, keptFor(DAY_MS));
+
+  const profile = accountIn(profileSnapshot);
   if (profile.closing) {
     throw new Refusal('invalid', 'Your account is partly deleted. Finish deleting it in Settings.');
   }
-  const trips = await transaction.get(
-    collection('trips').where('memberIds', 'array-contains', userId).count(),
-  );
+  const trips = await collection('trips').where('memberIds', 'array-contains', userId).count().get();
   if (trips.data().count >= maxCount.trips) {
     throw new Refusal(
       'limit-reached',

@@ -26,10 +26,10 @@ export async function tripIdsNaming(userId: string): Promise<string[]> {
   return trips.docs.map(({ id }) => id);
 }
 
-/** It reads, so it must come before the transaction's other writes. */
+/** The query takes no lock: a code made meanwhile is a new one, and `joinTrip` checks that its trip lives. */
 export async function revokeInvites(transaction: Transaction, tripId: string): Promise<void> {
   const live = collection('invites').where('tripId', '==', tripId).where('revoked', '==', false);
-  for (const { ref } of (await transaction.get(live)).docs) transaction.update(ref, { revoked: true });
+  for (const { ref } of (await live.get()).docs) transaction.update(ref, { revoked: true });
 }
 
 /**
