@@ -1,10 +1,14 @@
 import type { SharedCollection } from '@wayhuddle/domain';
+import { createStore } from 'zustand/vanilla';
 import { showToast } from '../components/overlays/toasts';
 import { UNDO_MS } from '../sync/engine';
 import { attempt } from './attempt';
 import { orStorageFull } from './errors';
 import { setDeleted } from './records';
 import { account } from './runtime';
+
+/** The record whose Undo was tapped last, for its list to slide it back in. */
+export const lastUndone = createStore(() => ({ recordId: '' }));
 
 /** Brings a record back: unseen by others while its deletion is still held, and as a change of its own after that. */
 export async function restoreRecord(
@@ -27,7 +31,10 @@ export async function deleteWithUndo(
   showToast({
     message: `Deleted “${name}”`,
     actionLabel: 'Undo',
-    onAction: () => attempt(restoreRecord(collection, tripId, recordId)),
+    onAction: () => {
+      lastUndone.setState({ recordId });
+      attempt(restoreRecord(collection, tripId, recordId));
+    },
     durationMs: UNDO_MS,
     countdown: true,
   });

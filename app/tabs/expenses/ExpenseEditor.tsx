@@ -1,5 +1,105 @@
+import { expenseCategories, maxLength } from '@wayhuddle/domain';
+import Trash from 'lucide-react-native/icons/trash';
+import { useRef } from 'react';
+import { Controller } from 'react-hook-form';
+import { StyleSheet, type TextInput, View } from 'react-native';
+import { EditorScreen } from '../../components/EditorScreen';
+import { IconButton } from '../../components/IconButton';
+import { ControlledInput } from '../../components/inputs/ControlledInput';
+import { DayInput } from '../../components/inputs/DayInput';
+import { PillsInput } from '../../components/inputs/PillsInput';
 import type { ScreenProps } from '../../navigation/routes';
+import { ChangedMeanwhile } from '../../parts/ChangedMeanwhile';
+import { space } from '../../theme/metrics';
+import { categories } from './categories';
+import { MoneyInputs } from './editor/MoneyInputs';
+import { useExpenseEditor } from './editor/useExpenseEditor';
+import { LastChange } from './LastChange';
+import { PersonInput } from './PersonInput';
 
-export function ExpenseEditor(_props: ScreenProps<'ExpenseEditor'>) {
-  return null;
+const categoryOptions = expenseCategories.map((value) => ({ value, ...categories[value] }));
+
+export function ExpenseEditor({ navigation, route: { params } }: ScreenProps<'ExpenseEditor'>) {
+  const editing = useExpenseEditor(params);
+  const { control, record, people, save, remove } = editing;
+  const title = useRef<TextInput>(null);
+  return (
+    <EditorScreen
+      title={record.opened ? 'Edit expense' : 'New expense'}
+      onClose={navigation.goBack}
+      actions={
+        record.opened && (
+          <IconButton icon={Trash} tone="danger" label="Delete expense" onPress={() => remove.run()} />
+        )
+      }
+      notice={<ChangedMeanwhile tripId={params.tripId} editor={record} />}
+      onSave={save.run}
+      error={save.error ?? remove.error}
+    >
+      <MoneyInputs editing={editing} onDone={() => title.current?.focus()} />
+      <ControlledInput
+        ref={title}
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="What was it for?"
+        limit={maxLength.expenseTitle}
+      />
+      <Controller
+        control={control}
+        name="category"
+        render={({ field, fieldState }) => (
+          <PillsInput
+            label="Category"
+            options={categoryOptions}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      <View style={styles.pair}>
+        <Controller
+          control={control}
+          name="payerId"
+          render={({ field }) => (
+            <PersonInput
+              label="Paid by"
+              people={people}
+              also={[record.opened?.payerId]}
+              value={field.value}
+              onChange={field.onChange}
+              style={styles.half}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="date"
+          render={({ field, fieldState }) => (
+            <DayInput
+              label="Date"
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+              style={styles.half}
+            />
+          )}
+        />
+      </View>
+      <ControlledInput
+        control={control}
+        name="note"
+        label="Note (optional)"
+        multiline
+        limit={maxLength.note}
+      />
+      {record.current && <LastChange record={record.current} people={people} />}
+    </EditorScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  half: { flex: 1, minWidth: 160 },
+});

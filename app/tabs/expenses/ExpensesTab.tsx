@@ -1,5 +1,88 @@
+import Wallet from 'lucide-react-native/icons/wallet';
+import { memo, useCallback, useState } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { FloatingButton, useFloatingButtonClearance } from '../../components/FloatingButton';
+import { SectionHeading } from '../../components/SectionHeading';
+import { type TripBooks, useBooks } from '../../data/books';
+import { deleteWithUndo } from '../../data/deletion';
+import { usePeopleOf } from '../../data/people';
+import { useUserId } from '../../data/stores';
+import { dayLabel } from '../../locale/dates';
+import { rootNavigation } from '../../navigation/rootNavigation';
 import type { TabProps } from '../../navigation/routes';
+import { SwipeList } from '../../parts/swipe/SwipeList';
+import { space } from '../../theme/metrics';
+import { ExpenseRow } from './ledger/ExpenseRow';
+import { FilterNote } from './ledger/FilterNote';
+import { TotalCard } from './ledger/TotalCard';
+import { type LedgerRow, useLedger } from './ledger/useLedger';
+import { WhenBooksLoaded } from './WhenBooksLoaded';
+import { money } from './wording';
 
-export function ExpensesTab(_props: TabProps) {
-  return null;
+/** While hidden it keeps what it last showed, and adds nothing up. */
+export function ExpensesTab({ tripId, isActive }: TabProps) {
+  const books = useBooks(tripId);
+  const [shown, setShown] = useState(books);
+  if (isActive && shown !== books) setShown(books);
+  return <Ledger books={shown} />;
 }
+
+const Ledger = memo(function Ledger({ books }: { books: TripBooks }) {
+  const { trip } = books;
+  const tripId = trip.id;
+  const people = usePeopleOf(trip, books.guests);
+  const me = people.get(useUserId());
+  const { summary, rows, filter, setFilter } = useLedger(books);
+  const paddingBottom = useFloatingButtonClearance();
+
+  const drawRow = useCallback(
+    ({ item }: { item: LedgerRow }) =>
+      item.type === 'day' ? (
+        <SectionHeading title={dayLabel(item.key)} trailing={money(item.total, trip.currency)} />
+      ) : (
+        <ExpenseRow expense={item.expense} position={item.position} trip={trip} people={people} />
+      ),
+    [trip, people],
+  );
+
+  async function deleteRow(row: LedgerRow) {
+    if (row.type === 'expense') await deleteWithUndo('expenses', tripId, row.key, row.expense.title);
+  }
+
+  function add() {
+    // The new expense could be one that the filter hides.
+    setFilter(null);
+    rootNavigation.navigate('ExpenseEditor', { tripId });
+  }
+
+  return (
+    <>
+      <WhenBooksLoaded books={books}>
+        {rows.length === 0 ? (
+          <EmptyState
+            icon={Wallet}
+            title="No expenses yet"
+            hint="Log what anyone pays, in any currency, and see who owes whom."
+          >
+            <Button label="Add first expense" onPress={add} />
+          </EmptyState>
+        ) : (
+          <SwipeList
+            data={rows}
+            renderItem={drawRow}
+            onDelete={deleteRow}
+            contentContainerStyle={{ paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom }}
+            ListHeaderComponent={
+              <>
+                <TotalCard books={books} me={me} summary={summary} filter={filter} onFilter={setFilter} />
+                {filter && <FilterNote filter={filter} onClear={() => setFilter(null)} />}
+              </>
+            }
+          />
+        )}
+      </WhenBooksLoaded>
+      <FloatingButton label="Add expense" onPress={add} />
+    </>
+  );
+});

@@ -1,3 +1,11 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { MenuAction } from '../../components/overlays/MenuSheet';
+import { rootNavigation } from '../../navigation/rootNavigation';
 
-export const expensesMenu = (_tripId: string): MenuAction[] => [];
+export const expensesMenu = (tripId: string): MenuAction[] => [
+  {
+    label: 'Recently deleted',
+    icon: ArchiveRestore,
+    onPress: () => rootNavigation.navigate('DeletedExpenses', { tripId }),
+  },
+];

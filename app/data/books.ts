@@ -1,0 +1,40 @@
+import type { Books, Guest, Trip } from '@wayhuddle/domain';
+import { useMemo } from 'react';
+import { account } from './runtime';
+import { useTrip } from './trips';
+import { useView, type ViewState } from './views';
+
+export interface TripBooks extends Books {
+  trip: Trip;
+  guests: readonly Guest[];
+  /** That of the collection which is furthest from ready. */
+  state: ViewState;
+}
+
+/** A trip's money, deleted records included. */
+export function useBooks(tripId: string): TripBooks {
+  const trip = useTrip(tripId);
+  const expenses = useView('expenses', tripId);
+  const payments = useView('payments', tripId);
+  const guests = useView('guests', tripId);
+  return useMemo(() => {
+    const states = [expenses.state, payments.state, guests.state];
+    const state = states.includes('unread') ? 'unread' : (states.find((each) => each !== 'ready') ?? 'ready');
+    return { trip, expenses: expenses.records, payments: payments.records, guests: guests.records, state };
+  }, [trip, expenses, payments, guests]);
+}
+
+/** The same for an action, which reads from storage what no screen has shown yet. */
+export async function readBooks(trip: Trip): Promise<Omit<TripBooks, 'state'>> {
+  const { engine } = account();
+  const read = async <C extends 'expenses' | 'payments' | 'guests'>(collection: C) => {
+    await engine.show({ collection, tripId: trip.id });
+    return engine.view({ collection, tripId: trip.id }).records;
+  };
+  const [expenses, payments, guests] = await Promise.all([
+    read('expenses'),
+    read('payments'),
+    read('guests'),
+  ]);
+  return { trip, expenses, payments, guests };
+}

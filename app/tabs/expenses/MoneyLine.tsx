@@ -1,0 +1,65 @@
+import { convertedAmount, type Expense, type Payment, type TripMoney } from '@wayhuddle/domain';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconTile } from '../../components/IconTile';
+import { Text } from '../../components/Text';
+import type { People } from '../../data/people';
+import { space } from '../../theme/metrics';
+import { categories } from './categories';
+import { money, titleOf } from './wording';
+
+interface Props {
+  record: Expense | Payment;
+  people: People;
+  detail: string;
+  /** What ends the line, such as its amount. */
+  children: ReactNode;
+}
+
+/** How every list draws an expense or a payment. */
+export function MoneyLine({ record, people, detail, children }: Props) {
+  return (
+    <View style={styles.line}>
+      {'category' in record ? <IconTile {...categories[record.category]} /> : <IconTile icon={HandCoins} />}
+      <View style={styles.words}>
+        <Text weight="medium" numberOfLines={2}>
+          {titleOf(record, people)}
+        </Text>
+        <Text variant="small" tone="muted">
+          {detail}
+        </Text>
+      </View>
+      <View style={styles.end}>{children}</View>
+    </View>
+  );
+}
+
+/** The amount as it was paid, over what it comes to in the trip's currency. */
+export function PaidAmount({ record, trip }: { record: Expense | Payment; trip: TripMoney }) {
+  const converted = record.currency === trip.currency ? undefined : convertedAmount(record, trip);
+  return (
+    <>
+      <Text weight="bold" align="right">
+        {money(record.amount, record.currency)}
+      </Text>
+      {converted !== undefined && (
+        <Text variant="small" align="right" tone={converted ? 'muted' : 'warning'}>
+          {converted ? money(converted, trip.currency) : 'Needs a rate'}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+  },
+  words: { flex: 1 },
+  end: { maxWidth: '45%' },
+});

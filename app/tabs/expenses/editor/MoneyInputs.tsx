@@ -1,0 +1,111 @@
+import {
+  convertedAmount,
+  lastRate,
+  printRate,
+  readAmount,
+  readRate,
+  usedCurrencies,
+} from '@wayhuddle/domain';
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { ControlledInput } from '../../../components/inputs/ControlledInput';
+import { Text } from '../../../components/Text';
+import { useProfile } from '../../../data/profile';
+import { deviceLocale } from '../../../locale/device';
+import { CurrencyInput } from '../../../parts/CurrencyInput';
+import { space } from '../../../theme/metrics';
+import { money } from '../wording';
+import type { ExpenseEditing } from './useExpenseEditor';
+
+export function MoneyInputs({ editing, onDone }: { editing: ExpenseEditing; onDone: () => void }) {
+  const { control, record, setCurrency, recheck } = editing;
+  const { trip, expenses } = editing.books;
+  const [currency, rateCurrency] = useWatch({ control, name: ['currency', 'rateCurrency'] });
+  const homeCurrency = useProfile()?.homeCurrency;
+  const used = useMemo(() => usedCurrencies(expenses), [expenses]);
+  return (
+    <>
+      <View style={styles.pair}>
+        <ControlledInput
+          control={control}
+          name="amount"
+          label="Amount"
+          large
+          inputMode="decimal"
+          autoFocus={!record.opened}
+          onChangeText={recheck}
+          onSubmitEditing={onDone}
+          submitBehavior="submit"
+          style={styles.amount}
+        />
+        <CurrencyInput
+          short
+          label="Currency"
+          value={currency}
+          onChange={setCurrency}
+          likely={{ title: 'For this trip', currencies: [trip.currency, ...used, homeCurrency] }}
+          style={styles.currency}
+        />
+      </View>
+      {currency !== rateCurrency && currency !== trip.currency && (
+        <ControlledInput
+          control={control}
+          name="rateToTrip"
+          label="Exchange rate"
+          prefix={`1 ${currency} =`}
+          suffix={rateCurrency}
+          inputMode="decimal"
+          onChangeText={recheck}
+          onSubmitEditing={onDone}
+          submitBehavior="submit"
+        />
+      )}
+      <Understood editing={editing} />
+    </>
+  );
+}
+
+/** Says back the amount and the rate as they were read, and what they come to. */
+function Understood({ editing: { control, books } }: { editing: ExpenseEditing }) {
+  const { trip, expenses } = books;
+  const [amountText, currency, rateText, rateCurrency] = useWatch({
+    control,
+    name: ['amount', 'currency', 'rateToTrip', 'rateCurrency'],
+  });
+  const lastUsed = useMemo(
+    () => lastRate(expenses, currency, rateCurrency),
+    [expenses, currency, rateCurrency],
+  );
+  const amount = readAmount(amountText, currency, deviceLocale.tag);
+  const rate = readRate(rateText, deviceLocale.tag);
+
+  let sum = amount.ok ? money(amount.value, currency) : '';
+  if (amount.ok && rate.ok && currency !== trip.currency) {
+    const converted = convertedAmount(
+      { amount: amount.value, currency, rateToTrip: rate.value, rateCurrency },
+      trip,
+    );
+    if (currency !== rateCurrency) sum += ` at ${printRate(rate.value, deviceLocale.tag)}`;
+    if (converted) sum += ` = ${money(converted, trip.currency)}`;
+  }
+
+  function source() {
+    if (currency === trip.currency) return 'Trip currency, so the rate is 1';
+    if (rateCurrency !== trip.currency) return `By the trip’s rate from ${rateCurrency}`;
+    return rate.ok && rate.value === lastUsed ? 'Last rate used on this trip' : '';
+  }
+
+  return (
+    <Text testID="understood" variant="small" tone="muted" style={styles.understood}>
+      {[sum, source()].filter(Boolean).join(' · ') || 'Use the rate on your receipt or card statement'}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: space.md },
+  amount: { flex: 2 },
+  currency: { flex: 1, minWidth: 100 },
+  understood: { marginTop: -space.sm },
+});

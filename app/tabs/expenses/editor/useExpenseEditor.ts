@@ -1,0 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { equalShares, everyoneIn } from '@wayhuddle/domain';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useLeaveGuard } from '../../../components/hooks/useLeaveGuard';
+import { useBooks } from '../../../data/books';
+import { deleteWithUndo } from '../../../data/deletion';
+import { usePeopleOf } from '../../../data/people';
+import { useUserId } from '../../../data/stores';
+import { useRecordEditor } from '../../../data/useRecordEditor';
+import { today } from '../../../locale/dates';
+import { deviceLocale } from '../../../locale/device';
+import type { EditorParams } from '../../../navigation/routes';
+import { useAction } from '../../../parts/useAction';
+import { newId } from '../../../services/ids';
+import { expenseFormSchema, pricedIn, startingForm } from './expenseForm';
+
+const resolver = zodResolver(expenseFormSchema(deviceLocale.tag));
+
+export function useExpenseEditor(params: EditorParams<'expenses'>) {
+  // The id decides who gets the odd cent, so the split's preview needs it before the expense exists.
+  const [id] = useState(() => params.recordId ?? newId());
+  const record = useRecordEditor('expenses', { ...params, recordId: id });
+  const books = useBooks(params.tripId);
+  const { trip, expenses, guests } = books;
+  const people = usePeopleOf(trip, guests);
+  const payerId = useUserId();
+  const setting = { trip, expenses, locale: deviceLocale.tag };
+
+  const [start] = useState(() => startingForm({ payerId, date: today(), ...record.startingValues }, setting));
+  const form = useForm({ resolver, defaultValues: start });
+  const { isDirty, isSubmitted } = form.formState;
+  const { leave } = useLeaveGuard(isDirty || params.draft !== undefined);
+
+  const save = useAction(
+    form.handleSubmit(async ({ shares, ...fields }) => {
+      await record.save({ ...fields, shares: shares ?? equalShares(everyoneIn(trip, guests)) });
+      leave();
+    }),
+  );
+
+  const remove = useAction(async () => {
+    if (record.current?.deleted === false)
+      await deleteWithUndo('expenses', trip.id, id, record.current.title);
+    leave();
+  });
+
+  /** A rate never carries over to another currency. */
+  function setCurrency(currency: string) {
+    if (currency === form.getValues('currency')) return;
+    const next = currency === start.currency ? start : pricedIn(currency, setting);
+    for (const name of ['currency', 'rateCurrency', 'rateToTrip'] as const)
+      form.setValue(name, next[name], { shouldDirty: true });
+    recheck();
+  }
+
+  /** The money fields are judged together, so a change to one can mend another's error. */
+  function recheck() {
+    if (isSubmitted) void form.trigger(['amount', 'rateToTrip', 'exactAmounts']);
+  }
+
+  return { id, control: form.control, record, books, people, save, remove, setCurrency, recheck };
+}
+
+export type ExpenseEditing = ReturnType<typeof useExpenseEditor>;
