@@ -1,4 +1,4 @@
-const esModules = ['p-limit', 'p-timeout', 'yocto-queue', '@rapideditor'];
+const esModules = ['nanoid', 'p-limit', 'p-timeout', 'yocto-queue', '@rapideditor'];
 const nativeModules = [
   '(jest-)?@?react-native',
   '@?expo',
