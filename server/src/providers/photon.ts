@@ -66,7 +66,7 @@ export const photonPlaces = (setting: Setting): PlaceFinder => ({
     const position = near && { lat: near.lat.toFixed(6), lon: near.lng.toFixed(6) };
 
     async function ask(path: string, parameters: Record<string, string>) {
-      const search = new URLSearchParams({ ...parameters, ...position, limit: RESULT_LIMIT });
+      const search = new URLSearchParams({ ...parameters, ...position, limit: RESULT_LIMIT }).toString();
       const { features } = await getJson({
         provider: 'Photon',
         url: `${setting('PHOTON_URL')}/${path}?${search}`,

@@ -11,7 +11,7 @@ export interface Mailer {
   sendToOperator(mail: Mail): Promise<void>;
 }
 
-export interface PlaceQuestion {
+interface PlaceQuestion {
   query?: string | null;
   near?: Point | null;
   language?: string | null;
