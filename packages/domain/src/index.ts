@@ -1,5 +1,6 @@
 export * from './calls';
 export * from './days';
+export * from './groupBy';
 export * from './inviteCode';
 export * from './itinerary';
 export * from './limits';

@@ -9,7 +9,7 @@ export const toAsciiDigits = (text: string): string =>
     return String(place % 10);
   });
 
-/** Letters that Unicode does not split into a base and an accent. */
+/** What Unicode does not split into a base and an accent, and the apostrophe that an iPhone types. */
 const plainLetters: Record<string, string> = {
   ł: 'l',
   ø: 'o',
@@ -20,6 +20,8 @@ const plainLetters: Record<string, string> = {
   æ: 'ae',
   œ: 'oe',
   ς: 'σ',
+  ð: 'd',
+  '’': "'",
 };
 
 /** Text without letter case or accents, for searching. Hangul and kana keep their syllables. */
@@ -29,7 +31,7 @@ export const foldForSearch = (text: string): string =>
     .replace(/[\u0300-\u036f]/g, '')
     .normalize('NFC')
     .toLowerCase()
-    .replace(/[łøđħıßæœς]/g, (letter) => plainLetters[letter] ?? letter);
+    .replace(/[łøđħıßæœςð’]/g, (letter) => plainLetters[letter] ?? letter);
 
 /** Orders by code unit, which unlike `localeCompare` is the same on every device. */
 export const compareText = (a: string, b: string): number => (a < b ? -1 : Number(a > b));

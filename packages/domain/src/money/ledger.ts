@@ -4,7 +4,7 @@ import { type TripMoney, worthOf } from './convert';
 import { allowedDecimals, minorDigits } from './currency';
 import { fromUnits } from './decimal';
 import { type Exact, exactUnit, roundToUnits } from './exact';
-import { groupBy } from './groupBy';
+import { groupBy } from '../groupBy';
 
 export interface LedgerSummary {
   /** The exact sum, rounded once to the currency's own digits. This is the one to show. */

@@ -2,7 +2,7 @@ import type { Payment } from '../records/shared';
 import { compareText } from '../text';
 import type { Books } from './balances';
 import { worthOf } from './convert';
-import { groupBy } from './groupBy';
+import { groupBy } from '../groupBy';
 import { claimsOf } from './people';
 
 type PaymentBooks = Omit<Books, 'expenses'>;

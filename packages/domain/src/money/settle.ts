@@ -1,7 +1,7 @@
 import { compareText } from '../text';
 import type { Balance } from './balances';
 import { fromMinorUnits } from './decimal';
-import { groupBy } from './groupBy';
+import { groupBy } from '../groupBy';
 
 type Net = Pick<Balance, 'personId' | 'netUnits'>;
 

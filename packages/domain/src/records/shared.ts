@@ -27,9 +27,8 @@ const sourceMessageId = idSchema.nullable();
 
 export const transitModes = ['train', 'bus', 'flight', 'ferry'] as const;
 
-export const stopSchema = z
+export const stopDetailsSchema = z
   .object({
-    ...shared,
     date: daySchema,
     startTime: clockTimeSchema,
     endTime: clockTimeSchema.nullable(),
@@ -48,13 +47,17 @@ export const stopSchema = z
     reachedBy: z.enum(transitModes).nullable(),
     sourceMessageId,
   })
-  .refine(
-    (stop) => (stop.endTime === null ? !stop.endsNextDay : stop.endsNextDay || stop.endTime > stop.startTime),
-    {
-      path: ['endTime'],
-      error: 'Choose an end after the start, or turn on “Ends next day”',
-    },
-  );
+  .refine((stop) => stop.endTime !== null || !stop.endsNextDay, {
+    path: ['endTime'],
+    error: 'Choose an end time, or turn off “Ends next day”',
+  })
+  .refine((stop) => stop.endTime === null || stop.endsNextDay || stop.endTime > stop.startTime, {
+    path: ['endTime'],
+    error: 'Choose an end after the start, or turn on “Ends next day”',
+  });
+export type StopDetails = z.infer<typeof stopDetailsSchema>;
+
+export const stopSchema = stopDetailsSchema.safeExtend(shared);
 export type Stop = z.infer<typeof stopSchema>;
 
 export const expenseCategories = ['lodging', 'transport', 'food', 'activity', 'shopping', 'other'] as const;
