@@ -1,5 +1,82 @@
+import { useMemo, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useBottomInset } from '../../components/hooks/useBottomInset';
+import { usePeopleOf } from '../../data/people';
+import { useUserId } from '../../data/stores';
+import { useTrip } from '../../data/trips';
+import { useViewOf } from '../../data/views';
 import type { TabProps } from '../../navigation/routes';
+import { space } from '../../theme/metrics';
+import { type Chat, ChatContext, type Destination } from './ChatContext';
+import { Composer } from './Composer';
+import { Conversation } from './list/Conversation';
+import { PinnedBar } from './PinnedBar';
+import { MessageSheets, type OpenSheet } from './sheets/MessageSheets';
+import { SearchSheet } from './sheets/SearchSheet';
 
-export function ChatTab(_props: TabProps) {
-  return null;
+export function ChatTab({ tripId, isActive }: TabProps) {
+  const userId = useUserId();
+  const people = usePeopleOf(useTrip(tripId));
+  const isUnfetched = useViewOf('messages', tripId, ({ state }) => state === 'unfetched');
+  const bottomInset = useBottomInset();
+  const input = useRef<TextInput>(null);
+  const [visit, setVisit] = useState({ number: 0, destination: 'unread' as Destination });
+  const [sheet, setSheet] = useState<OpenSheet>();
+  const [replyToId, setReplyToId] = useState<string | null>(null);
+
+  const chat = useMemo<Chat>(
+    () => ({
+      tripId,
+      userId,
+      people,
+      goTo: (destination) => setVisit(({ number }) => ({ number: number + 1, destination })),
+      openSheet(name, messageId) {
+        Keyboard.dismiss();
+        setSheet({ name, messageId });
+      },
+      replyTo(messageId) {
+        setReplyToId(messageId);
+        input.current?.focus();
+      },
+    }),
+    [tripId, userId, people],
+  );
+
+  return (
+    <ChatContext value={chat}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        automaticOffset
+        enabled={isActive}
+        // The composer's room for the home bar may lie behind the keyboard.
+        keyboardVerticalOffset={space.md - bottomInset}
+        style={styles.fill}
+      >
+        <PinnedBar />
+        <View
+          // A browser would turn the end of a long press into a tap on the sheet that it has just opened.
+          onTouchEnd={(event) => sheet?.name && event.cancelable && event.preventDefault()}
+          style={styles.fill}
+        >
+          {/* A jump draws a fresh list around its destination, and so costs the same however far it goes. */}
+          <Conversation
+            key={`${visit.number} ${isUnfetched}`}
+            destination={visit.destination}
+            isActive={isActive}
+          />
+        </View>
+        <Composer
+          input={input}
+          isActive={isActive}
+          replyToId={replyToId}
+          onReplyEnd={() => setReplyToId(null)}
+        />
+      </KeyboardAvoidingView>
+      <SearchSheet />
+      {sheet && <MessageSheets {...sheet} onClose={() => setSheet({ ...sheet, name: null })} />}
+    </ChatContext>
+  );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,4 +1,5 @@
 export * from './calls';
+export * from './chat';
 export * from './days';
 export * from './groupBy';
 export * from './inviteCode';

@@ -1,0 +1,50 @@
+import { countSentBy, type Message } from '@wayhuddle/domain';
+import { memo, useCallback, useEffect, useState } from 'react';
+import { Skeleton } from '../../../components/Skeleton';
+import { useOlderMessages } from '../../../data/chatHistory';
+import { useReadUpTo } from '../../../data/unread';
+import { useView, useViewOf } from '../../../data/views';
+import { WhenLoaded } from '../../../parts/WhenLoaded';
+import { type Destination, useChat } from '../ChatContext';
+import { MessageList } from './MessageList';
+import { FIRST_PAGE } from './useChatRows';
+
+/** How long the server may keep the chat from opening at the right place. After that it opens with what is here. */
+const PATIENCE_MS = 2000;
+
+interface Props {
+  destination: Destination;
+  isActive: boolean;
+}
+
+export const Conversation = memo(function Conversation(props: Props) {
+  const { tripId } = useChat();
+  const view = useView('messages', tripId);
+  const [isOpen, setOpen] = useState(props.destination !== 'unread' || view.state === 'unfetched');
+
+  const readUpTo = useReadUpTo(tripId);
+  const reachesLastRead = useCallback(
+    (messages: readonly Message[]) => isOpen || countSentBy(messages, readUpTo) >= FIRST_PAGE,
+    [isOpen, readUpTo],
+  );
+  const isAwaited = useOlderMessages(tripId, reachesLastRead);
+  const knowsMarker = useViewOf('members', tripId, ({ state }) => state === 'ready');
+  const knowsMarks = useViewOf('marks', tripId, ({ state }) => state !== 'unread');
+  const isFetched = view.state === 'ready';
+  if (!isOpen && isFetched && knowsMarker && knowsMarks && !isAwaited) setOpen(true);
+
+  // Each page that arrives earns the server more time.
+  const oldestId = view.records[0]?.id;
+  useEffect(() => {
+    if (isOpen || !isFetched) return;
+    const timer = setTimeout(() => setOpen(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen, isFetched, oldestId]);
+
+  if (!isOpen) return <Skeleton label="Loading the chat" />;
+  return (
+    <WhenLoaded view={view} what="the chat">
+      <MessageList {...props} />
+    </WhenLoaded>
+  );
+});

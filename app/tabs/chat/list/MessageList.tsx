@@ -1,0 +1,102 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useCallback, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../../components/EmptyState';
+import { Text } from '../../../components/Text';
+import { useIsOnline } from '../../../data/stores';
+import { useFirstUnread } from '../../../data/unread';
+import { space } from '../../../theme/metrics';
+import { type Destination, useChat } from '../ChatContext';
+import { useChatRequest } from '../chatRequests';
+import { MessageRow } from '../message/MessageRow';
+import { CatchUpButtons } from './CatchUpButtons';
+import type { ChatRow } from './chatRows';
+import { useChatRows } from './useChatRows';
+import { END_PADDING, useFollowEnd } from './useFollowEnd';
+import { useIsWatched } from './useIsWatched';
+import { useReadTracking } from './useReadTracking';
+
+const FROM_BOTTOM = { startRenderingFromBottom: true };
+const keyOf = ({ message }: ChatRow) => message.id;
+const typeOf = ({ message }: ChatRow) => (message.poll ? 'poll' : 'text');
+
+export function MessageList({ destination, isActive }: { destination: Destination; isActive: boolean }) {
+  const { tripId, goTo } = useChat();
+  const list = useRef<FlashListRef<ChatRow>>(null);
+  const isWatched = useIsWatched(isActive);
+  const firstUnread = useFirstUnread(tripId);
+  const sought = typeof destination === 'string' ? undefined : destination;
+  const [start] = useState(destination === 'unread' ? firstUnread : sought);
+
+  // The divider stays put while the user reads, and moves to whatever they miss.
+  const [dividerId, setDividerId] = useState(firstUnread?.id);
+  if (!isWatched && firstUnread && firstUnread.id !== dividerId) setDividerId(firstUnread.id);
+
+  const { rows, hasNewer, awaitsOlder, showOlder, showNewer } = useChatRows(tripId, start, dividerId);
+  const indexOf = (id?: string) => (id ? rows.findLastIndex(({ message }) => message.id === id) : -1);
+  const startIndex = indexOf(start?.id);
+  const end = useFollowEnd(list, {
+    opensAtEnd: !start,
+    hasNewer,
+    firstUnreadIndex: indexOf(firstUnread?.id),
+    onOverflow: () => setDividerId(firstUnread?.id),
+  });
+  useReadTracking(tripId, list, isWatched);
+  useChatRequest('showEnd', tripId, () => end.isAtEnd || goTo('end'));
+
+  const draw = useCallback(
+    ({ item }: { item: ChatRow }) => <MessageRow {...item} isSought={item.message.id === sought?.id} />,
+    [sought],
+  );
+
+  if (rows.length === 0 && !awaitsOlder) {
+    return (
+      <EmptyState
+        icon={MessageCircle}
+        title="Say hello to your group"
+        hint="Talk the plan over, or put it to a vote. With no signal, messages wait and send themselves."
+      />
+    );
+  }
+  return (
+    <>
+      <FlashList
+        ref={list}
+        testID="messages"
+        data={rows}
+        renderItem={draw}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        drawDistance={250}
+        initialScrollIndex={startIndex < 0 ? undefined : startIndex}
+        maintainVisibleContentPosition={FROM_BOTTOM}
+        onStartReached={showOlder}
+        onStartReachedThreshold={1}
+        onEndReached={showNewer}
+        onEndReachedThreshold={1}
+        onScroll={({ nativeEvent }) => end.onScroll(nativeEvent)}
+        onCommitLayoutEffect={end.onLayout}
+        // A browser takes any scrolling for a drag, even that of an arriving message.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        ListHeaderComponent={<View style={styles.header}>{awaitsOlder && <OlderNotice />}</View>}
+        contentContainerStyle={styles.content}
+      />
+      {!end.isAtEnd && <CatchUpButtons />}
+    </>
+  );
+}
+
+function OlderNotice() {
+  return (
+    <Text variant="caption" tone="muted" align="center" numberOfLines={1}>
+      {useIsOnline() ? 'Loading older messages…' : 'Older messages need a connection'}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As tall without its notice, so that the rows below never shift.
+  header: { height: space.xxl, justifyContent: 'flex-end' },
+  content: { paddingBottom: END_PADDING },
+});

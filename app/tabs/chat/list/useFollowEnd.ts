@@ -1,0 +1,68 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type RefObject, useRef, useState } from 'react';
+import type { NativeScrollEvent } from 'react-native';
+import { space } from '../../../theme/metrics';
+import type { ChatRow } from './chatRows';
+
+export const END_PADDING = space.md;
+const NEAR_END = 40;
+
+interface Options {
+  opensAtEnd: boolean;
+  /** Whether the chat goes on below the list's last row. */
+  hasNewer: boolean;
+  firstUnreadIndex: number;
+  /** More arrived than fits on the screen. */
+  onOverflow: () => void;
+}
+
+/**
+ * Keeps a list that is at its end there, as messages arrive or the keyboard opens. FlashList can do that too, but
+ * would rush past unread messages: this stops with the first of them at the top.
+ */
+export function useFollowEnd(
+  list: RefObject<FlashListRef<ChatRow> | null>,
+  { opensAtEnd, hasNewer, firstUnreadIndex, onOverflow }: Options,
+) {
+  const [isAtEnd, setAtEnd] = useState(opensAtEnd);
+  const last = useRef({ isAtEnd, offset: 0, end: 0, frame: 0 });
+
+  function setFollowing(follows: boolean) {
+    last.current.isAtEnd = follows;
+    setAtEnd(follows);
+  }
+
+  function onScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    // A browser reports a covered screen as having no size.
+    if (layoutMeasurement.height === 0) return;
+    if (contentSize.height - layoutMeasurement.height - contentOffset.y < NEAR_END) setFollowing(!hasNewer);
+    else if (contentOffset.y < last.current.offset) setFollowing(false);
+    last.current.offset = contentOffset.y;
+  }
+
+  function follow() {
+    const rows = list.current;
+    if (!rows) return;
+    const top = rows.getFirstItemOffset();
+    const end = top + rows.getChildContainerDimensions().height + END_PADDING - rows.getWindowSize().height;
+    const hasMoved = end !== last.current.end;
+    last.current.end = end;
+    if (end <= 0) return setFollowing(true);
+    if (!hasMoved || !last.current.isAtEnd) return;
+
+    const firstUnread = top + (rows.getLayout(firstUnreadIndex)?.y ?? Infinity);
+    const overflows = firstUnread >= last.current.offset && firstUnread < end - NEAR_END;
+    rows.scrollToOffset({ offset: overflows ? firstUnread : end, animated: false });
+    if (!overflows) return;
+    setFollowing(false);
+    onOverflow();
+  }
+
+  /** A frame later, a phone's scroll view has its new size too. */
+  function onLayout() {
+    cancelAnimationFrame(last.current.frame);
+    last.current.frame = requestAnimationFrame(follow);
+  }
+
+  return { isAtEnd, onScroll, onLayout };
+}

@@ -1,0 +1,5 @@
+export { groupBy } from '../money/groupBy';
+export * from './plans';
+export * from './polls';
+export * from './search';
+export * from './timeline';
