@@ -1,5 +1,6 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Server, type Socket } from 'node:net';
+import { setTimeout as delay } from 'node:timers/promises';
 import type { Emulators } from '../../dev/backend/addresses';
 import { backend } from './backend';
 
@@ -10,10 +11,16 @@ export async function openLink() {
   const sockets = new Set<Socket>();
   const damaged = new Set<Socket>();
   let state: 'open' | 'stalled' | 'deaf' | 'cut' = 'open';
+  let oneWayMs = 0;
+  const traffic = new EventEmitter<{ received: [Buffer] }>();
 
   function relay(from: Socket, to: Socket, passes: () => boolean) {
     sockets.add(from);
-    const deliver = (action: () => void) => (passes() && !damaged.has(to) ? action() : damaged.add(to));
+    let inFlight = Promise.resolve();
+    const deliver = (action: () => void) => {
+      if (!passes() || damaged.has(to)) return void damaged.add(to);
+      inFlight = Promise.all([inFlight, oneWayMs > 0 && delay(oneWayMs)]).then(action);
+    };
     from.on('data', (bytes) => deliver(() => to.write(bytes)));
     from.on('error', () => from.destroy());
     from.on('close', () => {
@@ -28,6 +35,7 @@ export async function openLink() {
       const emulator = connect({ host, port, noDelay: true });
       relay(device, emulator, () => state !== 'stalled');
       relay(emulator, device, () => state === 'open');
+      emulator.on('data', (bytes) => traffic.emit('received', bytes));
     }).listen(0, host);
     servers.push(server);
     await once(server, 'listening');
@@ -48,6 +56,8 @@ export async function openLink() {
   };
   return {
     emulators,
+    traffic,
+    setRoundTrip: (milliseconds: number) => void (oneWayMs = milliseconds / 2),
     /** Every connection fails at once. */
     cut,
     /** Connected, but nothing passes. */
