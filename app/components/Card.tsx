@@ -43,7 +43,13 @@ export function CardSegment({ position, style, ...props }: ViewProps & { positio
   return <View {...props} style={[styles.segment, styles[position], style]} />;
 }
 
-const top = { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card };
+// The margin keeps all segments equally tall: FlashList overlooks a row that changes by one point.
+const top = {
+  marginTop: -1,
+  borderTopWidth: 1,
+  borderTopLeftRadius: radius.card,
+  borderTopRightRadius: radius.card,
+};
 const bottom = { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card };
 
 const useStyles = themedStyles((palette) => ({
