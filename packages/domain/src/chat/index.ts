@@ -1,4 +1,3 @@
-export { groupBy } from '../money/groupBy';
 export * from './plans';
 export * from './polls';
 export * from './search';
