@@ -1,1 +1,5 @@
+export * from './hops';
 export * from './legRule';
+export * from './nowNext';
+export * from './schedule';
+export * from './timing';
