@@ -1,0 +1,69 @@
+import type { Trip } from '@wayhuddle/domain';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { DayInput } from '../../../components/inputs/DayInput';
+import { TimeInput } from '../../../components/inputs/TimeInput';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { space } from '../../../theme/metrics';
+import type { StopForm } from './useStopEditor';
+
+/** The end's error depends on these fields too, so it follows them. */
+const checksTheEnd = { deps: 'endTime' } as const;
+
+export function WhenFields({ control, trip }: Pick<StopForm, 'control'> & { trip: Trip }) {
+  const date = useController({ control, name: 'date' });
+  const start = useController({ control, name: 'startTime', rules: checksTheEnd });
+  const end = useController({ control, name: 'endTime' });
+  const overnight = useController({ control, name: 'endsNextDay', rules: checksTheEnd });
+
+  function clearEnd() {
+    end.field.onChange(null);
+    overnight.field.onChange(false);
+  }
+
+  return (
+    <>
+      <DayInput
+        label="Date"
+        value={date.field.value}
+        onChange={date.field.onChange}
+        min={trip.startDate}
+        max={trip.endDate}
+        error={date.fieldState.error?.message}
+      />
+      <View>
+        <View style={styles.times}>
+          <TimeInput
+            label="Start time"
+            value={start.field.value}
+            onChange={start.field.onChange}
+            error={start.fieldState.error?.message}
+            style={styles.time}
+          />
+          <TimeInput
+            label="End time (optional)"
+            placeholder="None"
+            value={end.field.value}
+            suggested={start.field.value}
+            onChange={end.field.onChange}
+            onClear={clearEnd}
+            error={end.fieldState.error?.message}
+            style={styles.time}
+          />
+        </View>
+        <SwitchRow
+          label="Ends next day"
+          value={overnight.field.value}
+          onChange={overnight.field.onChange}
+          style={styles.switch}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  times: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  time: { flex: 1, minWidth: 136 },
+  switch: { paddingHorizontal: 0, paddingBottom: 0 },
+});

@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { isWithin, tripDays } from '@wayhuddle/domain';
+import { memo, useCallback, useEffect, useMemo, useState } from 'react';
+import { segmentPosition } from '../../../components/Card';
+import { FloatingButton, useFloatingButtonClearance } from '../../../components/FloatingButton';
+import { useToday } from '../../../components/hooks/useClock';
+import { fillInLegs } from '../../../data/legs';
+import { useSchedule } from '../../../data/schedule';
+import { useTripPref } from '../../../data/tripPrefs';
+import { useTrip } from '../../../data/trips';
+import { NowNext } from '../../../parts/NowNext';
+import { useJustSaved } from '../justSaved';
+import { DayHeader } from './DayHeader';
+import { DayPills } from './DayPills';
+import { EmptyDay } from './EmptyDay';
+import { layOut, OUTSIDE, type Row } from './rows';
+import { CompactStop, FullStop } from './StopRows';
+import { useListPlace } from './useListPlace';
+
+const keyOf = (row: Row) => row.key;
+const typeOf = (row: Row) => row.type;
+
+export const DayList = memo(function DayList({ tripId }: { tripId: string }) {
+  const navigation = useNavigation();
+  const trip = useTrip(tripId);
+  const { name, startDate, endDate } = trip;
+  const today = useToday();
+  const isCompact = useTripPref(tripId, 'compactItinerary');
+  const schedule = useSchedule(tripId);
+  const days = useMemo(() => tripDays(startDate, endDate), [startDate, endDate]);
+  const { rows, sections, headerIndices } = useMemo(() => layOut(days, schedule), [days, schedule]);
+
+  const firstDay = isWithin(trip, today) ? today : startDate;
+  const [firstIndex] = useState(headerIndices[days.indexOf(firstDay)]);
+  const { listRef, inSight, followScroll, showSection, showStop, toggleCompact } = useListPlace(
+    tripId,
+    firstDay,
+    isCompact,
+  );
+
+  useEffect(() => {
+    const lookAt = (section: string) => fillInLegs(tripId, section === OUTSIDE ? endDate : section);
+    lookAt(inSight.getState());
+    return inSight.subscribe(lookAt);
+  }, [inSight, tripId, endDate]);
+
+  const savedId = useJustSaved(({ stopId }) => stopId);
+  useEffect(() => {
+    if (!savedId) return;
+    showStop(savedId);
+    useJustSaved.setState({ stopId: null });
+  }, [savedId, showStop]);
+
+  const open = useCallback(
+    (recordId: string) => navigation.navigate('StopEditor', { tripId, recordId }),
+    [navigation, tripId],
+  );
+  const add = useCallback(
+    (date: string) =>
+      navigation.navigate('StopEditor', { tripId, draft: days.includes(date) ? { date } : {} }),
+    [navigation, tripId, days],
+  );
+
+  const draw = useCallback(
+    ({ item: row, target }: ListRenderItemInfo<Row>) => {
+      if (row.type === 'empty') return <EmptyDay day={row.section} onAdd={add} />;
+      if (row.type === 'header') {
+        return (
+          <DayHeader
+            testID={target === 'StickyHeader' ? 'stuck-day' : 'day'}
+            tripName={name}
+            section={row.section}
+            dayNumber={row.dayNumber}
+            isToday={row.section === today}
+            isCompact={isCompact}
+            onToggle={toggleCompact}
+          />
+        );
+      }
+      const props = {
+        position: segmentPosition(row.index, row.count),
+        showsDate: row.section === OUTSIDE,
+        onOpen: open,
+      };
+      return isCompact ? (
+        <CompactStop {...props} stop={row.slot.stop} />
+      ) : (
+        <FullStop {...props} {...row.slot} tripId={tripId} />
+      );
+    },
+    [tripId, name, today, isCompact, add, open, toggleCompact],
+  );
+
+  return (
+    <>
+      <NowNext tripId={tripId} onPress={showStop} />
+      <DayPills sections={sections} inSight={inSight} onPick={showSection} />
+      <FlashList
+        ref={listRef}
+        testID="itinerary"
+        data={rows}
+        renderItem={draw}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        stickyHeaderIndices={headerIndices}
+        initialScrollIndex={firstIndex || undefined}
+        onScroll={followScroll}
+        contentContainerStyle={{ paddingBottom: useFloatingButtonClearance() }}
+      />
+      <FloatingButton label="Add stop" onPress={() => add(inSight.getState())} />
+    </>
+  );
+});

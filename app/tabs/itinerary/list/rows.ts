@@ -1,0 +1,37 @@
+import type { Slot } from '@wayhuddle/domain';
+
+/** The section for stops that a change of the trip's dates has left behind. Every other section is named by its day. */
+export const OUTSIDE = 'outside';
+
+export type Row = { key: string; section: string } & (
+  | { type: 'header'; dayNumber: number }
+  | { type: 'empty' }
+  | { type: 'stop'; slot: Slot; index: number; count: number }
+);
+
+export interface Layout {
+  rows: Row[];
+  sections: string[];
+  /** Where each of `sections` begins in `rows`. */
+  headerIndices: number[];
+}
+
+/** The full and the compact view have the same rows, so a place in one is the same place in the other. */
+export function layOut(days: readonly string[], schedule: readonly Slot[]): Layout {
+  const bySection = new Map<string, Slot[]>(days.map((day) => [day, []]));
+  const outside: Slot[] = [];
+  for (const slot of schedule) (bySection.get(slot.stop.date) ?? outside).push(slot);
+  if (outside.length > 0) bySection.set(OUTSIDE, outside);
+
+  const rows: Row[] = [];
+  const headerIndices: number[] = [];
+  bySection.forEach((slots, section) => {
+    headerIndices.push(rows.length);
+    rows.push({ type: 'header', key: `header ${section}`, section, dayNumber: headerIndices.length });
+    if (slots.length === 0) rows.push({ type: 'empty', key: `empty ${section}`, section });
+    slots.forEach((slot, index) => {
+      rows.push({ type: 'stop', key: slot.stop.id, section, slot, index, count: slots.length });
+    });
+  });
+  return { rows, headerIndices, sections: [...bySection.keys()] };
+}
