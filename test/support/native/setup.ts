@@ -17,4 +17,11 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
+// It ships none, and on Android it asks for its native dialogs as it loads.
+jest.mock('@react-native-community/datetimepicker', () =>
+  process.env.EXPO_OS === 'android'
+    ? { DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() } }
+    : jest.requireActual('@react-native-community/datetimepicker'),
+);
+
 setUpTests();
