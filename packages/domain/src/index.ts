@@ -1,5 +1,6 @@
 export * from './calls';
 export * from './chat';
+export * from './checklist';
 export * from './days';
 export * from './groupBy';
 export * from './inviteCode';

@@ -1,0 +1,30 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import type { Row, Slot } from './rows';
+
+export type List = FlashListRef<Row>;
+
+/** A row's edges, measured from the top of the list's window. The list knows them for unmounted rows too. */
+export function edgesOf(list: List, index: number) {
+  const { y = 0, height = 0 } = list.getLayout(index) ?? {};
+  const top = y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
+  return { top, bottom: top + height };
+}
+
+/** The first row in sight that ends below `y`, or else the last in sight. */
+export function indexAt(list: List, y: number): number {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  let index = Math.max(0, startIndex);
+  while (index < endIndex && edgesOf(list, index).bottom <= y) index += 1;
+  return index;
+}
+
+/** The place for an item that is nearest to `y`, and where its line is drawn. */
+export function slotNear(list: List, y: number): { slot: Slot; top: number } | undefined {
+  const index = indexAt(list, y);
+  return [index - 1, index, index + 1]
+    .flatMap((near) => {
+      const slot = list.props.data?.[near];
+      return slot && slot.type !== 'heading' ? [{ slot, top: edgesOf(list, near).top }] : [];
+    })
+    .sort((a, b) => Math.abs(a.top - y) - Math.abs(b.top - y))[0];
+}

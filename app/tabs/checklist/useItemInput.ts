@@ -1,0 +1,71 @@
+import { checklistItemSchema, type ChecklistSection, finishedLines, readItemLines } from '@wayhuddle/domain';
+import { useStore } from 'zustand';
+import { showToast } from '../../components/overlays/toasts';
+import { attempt } from '../../data/attempt';
+import { addItems, setItemsDeleted } from '../../data/checklist';
+import { describeError } from '../../data/errors';
+import { useViewOf, withoutDeleted } from '../../data/views';
+import { countOf } from '../../locale/words';
+import type { Adding } from './useAdding';
+
+export interface ItemInputProps {
+  tripId: string;
+  section: ChecklistSection;
+  adding: Adding;
+  /** Who the new items are for. */
+  assigneeId: string | null;
+}
+
+const faultOf = (line: string) => checklistItemSchema.shape.text.safeParse(line).error?.issues[0]?.message;
+
+/** Adds what is typed or pasted. Whatever cannot be added stays in the field, with the reason. */
+export function useItemInput({ tripId, section, adding, assigneeId }: ItemInputProps) {
+  const { draft, error, isTyping } = useStore(adding);
+  const isListEmpty = useViewOf('checklist', tripId, (view) => withoutDeleted(view).records.length === 0);
+
+  function offerUndo(ids: string[]) {
+    if (ids.length < 2) return;
+    showToast({
+      message: `Added ${countOf(ids.length, 'item')}`,
+      actionLabel: 'Undo',
+      onAction: () => attempt(setItemsDeleted(tripId, ids, true)),
+    });
+  }
+
+  function add(text: string) {
+    const lines = readItemLines(text);
+    const sound = lines.filter((line) => !faultOf(line));
+    const faulty = lines.filter(faultOf);
+    // Cleared before the save, since the next item may be typed before it ends.
+    adding.setState({ draft: faulty.join('\n'), error: faulty.map(faultOf)[0] ?? null });
+    if (sound.length === 0) return;
+    addItems(tripId, section, sound, assigneeId).then(offerUndo, (failure) =>
+      adding.setState((now) => ({
+        draft: [...sound, now.draft].join('\n').trim(),
+        error: describeError(failure),
+      })),
+    );
+  }
+
+  function onChangeText(text: string) {
+    const finished = finishedLines(adding.getState().draft, text);
+    if (finished === null) adding.setState({ draft: text, error: null });
+    else add(finished);
+  }
+
+  function onBlur() {
+    const now = adding.getState();
+    if (now.section?.key !== section.key) return;
+    // A new section stays, so that items can be dragged into it.
+    const stays = now.draft.trim() !== '' || (section.items.length === 0 && !isListEmpty);
+    adding.setState({ isTyping: false, section: stays ? now.section : null });
+  }
+
+  const onFocus = () => adding.setState({ isTyping: true });
+  return {
+    field: { value: draft, autoFocus: isTyping, onChangeText, onFocus, onBlur },
+    error,
+    length: readItemLines(draft).reduce((longest, line) => Math.max(longest, line.length), 0),
+    submit: () => add(adding.getState().draft),
+  };
+}
