@@ -1,6 +1,6 @@
 import { type ChecklistSection, maxLength } from '@wayhuddle/domain';
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { Platform, StyleSheet, type TextInput, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { CardSegment } from '../../components/Card';
@@ -38,7 +38,12 @@ export function AddItemButton({ section, adding }: { section: ChecklistSection; 
 
 export function AddItemInput({ onResize, ...props }: ItemInputProps & { onResize: () => void }) {
   const input = useRef<TextInput>(null);
-  const { field, error, length, submit } = useItemInput(props);
+  const { field, error, length, isTyping, submit } = useItemInput(props);
+  // A menu can ask for an input that is open already.
+  useEffect(() => {
+    if (isTyping) input.current?.focus();
+  }, [isTyping]);
+
   return (
     <CardSegment position={positionIn(props.section)} onLayout={onResize}>
       <View style={styles.line}>
@@ -48,6 +53,7 @@ export function AddItemInput({ onResize, ...props }: ItemInputProps & { onResize
         <BareInput
           {...field}
           ref={input}
+          autoFocus={isTyping}
           label={`New item in ${props.section.name}`}
           placeholder="Add an item, or paste a list"
           aria-invalid={Boolean(error)}

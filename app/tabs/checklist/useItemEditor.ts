@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  asOneLine,
   checklistItemSchema,
   checklistSections,
   DEFAULT_SECTION,
@@ -49,7 +50,7 @@ export function useItemEditor(params: EditorParams<'checklist'>) {
     const { section, position } = staysPut ? opened : spotsAtEnd(sections)(chosen);
     const { checked, sourceMessageId } = start;
     await editor.save({
-      text,
+      text: asOneLine(text),
       ticks,
       section,
       position,

@@ -63,8 +63,9 @@ export function useItemInput({ tripId, section, adding, assigneeId }: ItemInputP
 
   const onFocus = () => adding.setState({ isTyping: true });
   return {
-    field: { value: draft, autoFocus: isTyping, onChangeText, onFocus, onBlur },
+    field: { value: draft, onChangeText, onFocus, onBlur },
     error,
+    isTyping,
     length: readItemLines(draft).reduce((longest, line) => Math.max(longest, line.length), 0),
     submit: () => add(adding.getState().draft),
   };

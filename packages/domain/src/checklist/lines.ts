@@ -5,18 +5,29 @@ const INVISIBLE_EDGES = /^[\s\u200b\u2060]+|[\u200b\u2060]+$/g;
 /** Signs that are nothing but bullets. The last two are what word processors put on the clipboard. */
 const BULLET = /[•◦‣⁃∙·・･▪▫■□◻◼●○◆◇▶►➤☐☑☒✓✔✅⬜\uf0b7\uf0a7]\ufe0f?|\[[ xX]?\]|[①-⑳]/;
 
-/** These can also start an item, as in "-10° sleeping bag" or "1.5 l bottle", so what follows decides. */
-const DASH_OR_NUMBER =
-  /(?:[-–—*+>]+|\d{1,3}[.)]|\(\d{1,3}\))(?=\s|$)|[-–—*](?=\p{L})|\p{Nd}{1,3}[.)．）、](?=\p{L})/u;
+// These can also start an item, as in "-10° sleeping bag" or "1.5 l bottle", so what follows decides.
+const DASH = /[-–—*+]+(?=\s|$)|[-–—*](?=\p{L})/u;
+const NUMBER = /^\(?\p{Nd}{1,3}[.)．）、](?:\s+|$|(?=\p{L}))/u;
 
-const MARKERS = new RegExp(`^(?:(?:${BULLET.source}|${DASH_OR_NUMBER.source})\\s*)+`, 'u');
+const BULLETS = new RegExp(`^(?:(?:${BULLET.source}|${DASH.source})\\s*)+`, 'u');
+
+const withoutBullets = (line: string) => line.replace(INVISIBLE_EDGES, '').replace(BULLETS, '').trim();
 
 /** The items in typed or pasted text: one a line, without bullets, numbering, tick boxes or blank lines. */
-export const readItemLines = (text: string): string[] =>
+export function readItemLines(text: string): string[] {
+  const lines = text.split(LINE_BREAK).map(withoutBullets);
+  // One number makes no numbered list: "1. Hilfe" is German for first aid.
+  const isNumbered = lines.filter((line) => NUMBER.test(line)).length > 1;
+  return lines.map((line) => (isNumbered ? withoutBullets(line.replace(NUMBER, '')) : line)).filter(Boolean);
+}
+
+/** An item is one line, though a chat message that it is made from may be several. */
+export const asOneLine = (text: string): string =>
   text
     .split(LINE_BREAK)
-    .map((line) => line.replace(INVISIBLE_EDGES, '').replace(MARKERS, '').trim())
-    .filter(Boolean);
+    .map((line) => line.trim())
+    .filter(Boolean)
+    .join(' ');
 
 /**
  * What is ready to be added when a field's text changes, or null while it is still being typed. Only a new
