@@ -1,5 +1,6 @@
 import type { Books, Guest, Trip } from '@wayhuddle/domain';
 import { useMemo } from 'react';
+import { tripsScope } from '../sync/ports';
 import { account } from './runtime';
 import { useTrip } from './trips';
 import { useView, type ViewState } from './views';
@@ -25,16 +26,17 @@ export function useBooks(tripId: string): TripBooks {
 }
 
 /** The same for an action, which reads from storage what no screen has shown yet. */
-export async function readBooks(trip: Trip): Promise<Omit<TripBooks, 'state'>> {
+export async function readBooks(tripId: string): Promise<Omit<TripBooks, 'state'> | undefined> {
   const { engine } = account();
   const read = async <C extends 'expenses' | 'payments' | 'guests'>(collection: C) => {
-    await engine.show({ collection, tripId: trip.id });
-    return engine.view({ collection, tripId: trip.id }).records;
+    await engine.show({ collection, tripId });
+    return engine.view({ collection, tripId }).records;
   };
   const [expenses, payments, guests] = await Promise.all([
     read('expenses'),
     read('payments'),
     read('guests'),
   ]);
-  return { trip, expenses, payments, guests };
+  const trip = engine.find(tripsScope, tripId);
+  return trip && { trip, expenses, payments, guests };
 }

@@ -7,7 +7,8 @@ export async function openBalance(
   trip: Trip,
   personId: string,
 ): Promise<{ owes: boolean; amount: string } | null> {
-  const { net } = balanceOf(personId, await readBooks(trip));
+  const books = await readBooks(trip.id);
+  const net = books ? balanceOf(personId, { ...books, trip }).net : '0';
   if (net === '0') return null;
   return {
     owes: net.startsWith('-'),

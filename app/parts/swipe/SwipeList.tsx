@@ -1,14 +1,13 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { showFailure } from '../../data/attempt';
+import { useStore } from 'zustand';
+import { useHeld } from '../../components/hooks/useHeld';
 import { lastUndone } from '../../data/deletion';
-import { motion } from '../../theme/metrics';
-import { OpenRowKey, SwipeControls } from './SwipeRow';
-import { comeToRest, foldAway, slideBack, slideShut, swipeGesture, useSwipeMotion } from './useSwipeMotion';
+import { createSwipeControls, SwipeControls } from './swipeControls';
+import { comeToRest, swipeGesture, useSwipeMotion } from './useSwipeMotion';
 
-const USUAL_ROW_HEIGHT = 62;
 /** Left on, it would keep a new top row out of sight. */
 const NO_ANCHOR = { disabled: true };
 
@@ -18,111 +17,52 @@ interface Keyed {
   type: string;
 }
 
-interface Props<Item> extends Omit<FlashListProps<Item>, 'data'> {
-  data: readonly Item[];
-  onDelete: (item: Item) => Promise<void>;
-}
-
 const keyOf = ({ key }: Keyed) => key;
 const typeOf = ({ type }: Keyed) => type;
 
 /** A list whose `SwipeRow`s slide aside to show Delete. One gesture serves them all, which keeps a row cheap. */
-export function SwipeList<Item extends Keyed>({ data, onDelete, ...props }: Props<Item>) {
+export function SwipeList<Item extends Keyed>({
+  data,
+  ...list
+}: FlashListProps<Item> & { data: readonly Item[] }) {
   const swipe = useSwipeMotion();
-  const list = useRef<FlashListRef<Item>>(null);
-  const [openKey, setOpenKey] = useState('');
+  const [controls] = useState(() => createSwipeControls(swipe));
+  const { openKey, isFolding } = useStore(controls.state);
   // A deleted record is gone at once, so the rows stay as they were while its own folds away.
-  const [whileFolding, setWhileFolding] = useState<readonly Item[] | null>(null);
-  const latest = useRef({ openKey, onDelete });
-  const rowHeight = useRef(USUAL_ROW_HEIGHT);
-  const isFolding = useRef(false);
-  const touchWas = useRef<'tap' | 'dismissal' | 'swipe'>('tap');
-  useLayoutEffect(() => {
-    latest.current = { openKey, onDelete };
-  });
-
-  const onShut = useCallback(() => setOpenKey(''), []);
-  const controls = useMemo(() => {
-    const shut = () => {
-      if (latest.current.openKey && !isFolding.current) slideShut(swipe, onShut);
-    };
-    async function remove(key: string) {
-      const rows = list.current?.props.data ?? [];
-      const index = rows.findIndex((row) => row.key === key);
-      if (!rows[index] || isFolding.current) return;
-      isFolding.current = true;
-      rowHeight.current = list.current?.getLayout(index)?.height ?? USUAL_ROW_HEIGHT;
-      setOpenKey(key);
-      setWhileFolding(rows);
-      foldAway(swipe, key, rowHeight.current);
-      await Promise.all([
-        latest.current.onDelete(rows[index]).catch(showFailure),
-        new Promise((folded) => setTimeout(folded, motion.regular)),
-      ]);
-      isFolding.current = false;
-      setOpenKey('');
-      setWhileFolding(null);
-    }
-    return {
-      swipe,
-      shut,
-      remove: (key: string) => void remove(key),
-      touch(key: string) {
-        swipe.touchedKey.set(key);
-        touchWas.current = latest.current.openKey ? 'dismissal' : 'tap';
-        if (key !== latest.current.openKey) shut();
-      },
-      grab(key: string) {
-        touchWas.current = 'swipe';
-        setOpenKey(key);
-      },
-      press(open: () => void) {
-        if (touchWas.current === 'tap') open();
-        // A mouse ends its swipe with a click.
-        if (touchWas.current !== 'swipe') shut();
-        touchWas.current = 'tap';
-      },
-    };
-  }, [swipe, onShut]);
-
-  const isOpen = openKey !== '' && !whileFolding;
-  const gesture = useMemo(
-    () => swipeGesture(swipe, isOpen, { onGrab: controls.grab, onShut, onAllTheWay: controls.remove }),
-    [swipe, isOpen, controls, onShut],
-  );
+  const rows = useHeld(data, isFolding);
+  const isOpen = openKey !== '' && !isFolding;
+  const gesture = useMemo(() => swipeGesture(swipe, isOpen, controls), [swipe, isOpen, controls]);
 
   useEffect(() => {
-    if (whileFolding) return;
+    if (isFolding) return;
+    controls.onShut();
     comeToRest(swipe);
-    return lastUndone.subscribe(({ recordId }) => {
-      setOpenKey('');
-      slideBack(swipe, recordId, rowHeight.current);
-    });
-  }, [swipe, whileFolding]);
-  // In a browser this runs when another screen covers the list, which cuts a closing row's animation short.
-  useEffect(() => onShut, [onShut]);
+    return lastUndone.subscribe(({ recordId }) => controls.bringBack(recordId));
+  }, [controls, swipe, isFolding]);
+
+  const hasLostOpenRow = isOpen && !rows.some(({ key }) => key === openKey);
+  useEffect(() => {
+    if (hasLostOpenRow) controls.shut();
+  }, [controls, hasLostOpenRow]);
 
   return (
     <SwipeControls value={controls}>
-      <OpenRowKey value={openKey}>
-        <GestureDetector gesture={gesture} touchAction="pan-y">
-          <View
-            collapsable={false}
-            onLayout={({ nativeEvent }) => swipe.listWidth.set(nativeEvent.layout.width)}
-            style={styles.fill}
-          >
-            <FlashList
-              {...props}
-              ref={list}
-              data={whileFolding ?? data}
-              keyExtractor={keyOf}
-              getItemType={typeOf}
-              maintainVisibleContentPosition={NO_ANCHOR}
-              onScroll={controls.shut}
-            />
-          </View>
-        </GestureDetector>
-      </OpenRowKey>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          collapsable={false}
+          onLayout={({ nativeEvent }) => swipe.listWidth.set(nativeEvent.layout.width)}
+          style={styles.fill}
+        >
+          <FlashList
+            {...list}
+            data={rows}
+            keyExtractor={keyOf}
+            getItemType={typeOf}
+            maintainVisibleContentPosition={NO_ANCHOR}
+            onScroll={controls.shut}
+          />
+        </View>
+      </GestureDetector>
     </SwipeControls>
   );
 }

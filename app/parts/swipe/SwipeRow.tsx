@@ -1,25 +1,16 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { createContext, type ReactNode, use } from 'react';
+import { type ReactNode, use, useLayoutEffect, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 import { CardSegment, type SegmentPosition } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { motion } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themedStyles';
+import { SwipeControls } from './swipeControls';
 import { ACTION_WIDTH, type SwipeMotion, UNFOLDED } from './useSwipeMotion';
-
-interface Controls {
-  swipe: SwipeMotion;
-  touch: (key: string) => void;
-  /** Runs `open`, unless the press only ends a swipe or shuts a row. */
-  press: (open: () => void) => void;
-  remove: (key: string) => void;
-}
-
-export const SwipeControls = createContext<Controls | null>(null);
-export const OpenRowKey = createContext('');
 
 const SCREEN_READER_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
@@ -27,15 +18,17 @@ interface Props {
   rowKey: string;
   position: SegmentPosition;
   onPress: () => void;
+  onDelete: () => Promise<void>;
   testID: string;
   children: ReactNode;
 }
 
-export function SwipeRow({ rowKey, position, onPress, testID, children }: Props) {
+export function SwipeRow({ rowKey, position, onPress, onDelete, testID, children }: Props) {
   const styles = useStyles();
   const controls = use(SwipeControls);
   if (!controls) throw new Error('A SwipeRow belongs in a SwipeList');
-  const isOpen = use(OpenRowKey) === rowKey;
+  const isOpen = useStore(controls.state, ({ openKey }) => openKey === rowKey);
+  const content = useRef<View>(null);
   const { movingKey, offset, maxHeight } = controls.swipe;
   const sliding = useAnimatedStyle(() => {
     const isMoving = movingKey.get() === rowKey;
@@ -44,9 +37,11 @@ export function SwipeRow({ rowKey, position, onPress, testID, children }: Props)
       transform: [{ translateX: isMoving ? offset.get() : 0 }],
     };
   });
-  const remove = () => controls.remove(rowKey);
+
+  const remove = () => void controls.remove(rowKey, content.current?.offsetHeight, onDelete);
+  useLayoutEffect(() => (isOpen ? controls.whenAllTheWay(remove) : undefined));
   const noteTouch = () => {
-    controls.touch(rowKey);
+    controls.onTouch(rowKey);
     return false;
   };
 
@@ -55,10 +50,11 @@ export function SwipeRow({ rowKey, position, onPress, testID, children }: Props)
       {isOpen && <DeleteAction swipe={controls.swipe} onPress={remove} />}
       <Animated.View style={[styles.face, sliding]}>
         <Tappable
+          ref={content}
           feedback="fill"
           accessibilityActions={SCREEN_READER_ACTIONS}
-          onAccessibilityAction={remove}
-          onPress={() => controls.press(onPress)}
+          onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && remove()}
+          onPress={() => controls.onPress(onPress)}
         >
           {children}
         </Tappable>

@@ -3,7 +3,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { lightHaptic } from '../../components/haptics';
-import { motion } from '../../theme/metrics';
+import { motion, space } from '../../theme/metrics';
 
 export const ACTION_WIDTH = 88;
 export const UNFOLDED = 10_000;
@@ -57,8 +57,9 @@ export function slideBack(
   offset.set(-listWidth.get());
   offset.set(withTiming(0, { duration: motion.regular }));
   maxHeight.set(0);
+  // It stops short and then jumps, because FlashList overlooks a last change of one point.
   maxHeight.set(
-    withTiming(height, settling, (isFinished) => {
+    withTiming(height - space.xs, settling, (isFinished) => {
       if (isFinished) maxHeight.set(UNFOLDED);
     }),
   );
@@ -74,7 +75,7 @@ export function comeToRest(swipe: SwipeMotion): void {
 interface SwipeEvents {
   onGrab: (key: string) => void;
   onShut: () => void;
-  onAllTheWay: (key: string) => void;
+  onAllTheWay: () => void;
 }
 
 export function swipeGesture(
@@ -111,7 +112,7 @@ export function swipeGesture(
         if (!wasGrabbed) {
           if (isOpen && touchedKey.get() !== movingKey.get()) slideShut(swipe, onShut);
         } else if (wasLetGo && isAllTheWay.get()) {
-          scheduleOnRN(onAllTheWay, movingKey.get());
+          scheduleOnRN(onAllTheWay);
         } else if (wasLetGo && offset.get() + velocityX * FLICK_SECONDS < -ACTION_WIDTH / 2) {
           offset.set(withTiming(-ACTION_WIDTH, settling));
           scheduleOnRN(lightHaptic);

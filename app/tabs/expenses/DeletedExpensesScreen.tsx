@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import type { Expense, Payment } from '@wayhuddle/domain';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useMemo } from 'react';
 import { Button } from '../../components/Button';
@@ -15,11 +14,12 @@ import { restoreRecord } from '../../data/deletion';
 import { usePeopleOf } from '../../data/people';
 import type { ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme/metrics';
+import { collectionOf, type Entry, titleOf } from './entries';
 import { MoneyLine } from './MoneyLine';
 import { WhenBooksLoaded } from './WhenBooksLoaded';
-import { asObject, momentLabel, money, titleOf } from './wording';
+import { asObject, momentLabel, money } from './wording';
 
-const deletedAt = (record: Expense | Payment) => record.fieldTimes.deleted ?? record.updatedAt;
+const deletedAt = (entry: Entry) => entry.fieldTimes.deleted ?? entry.updatedAt;
 
 export function DeletedExpensesScreen({ navigation, route }: ScreenProps<'DeletedExpenses'>) {
   const books = useBooks(route.params.tripId);
@@ -31,13 +31,13 @@ export function DeletedExpensesScreen({ navigation, route }: ScreenProps<'Delete
       [...expenses, ...payments]
         .filter(({ deleted }) => deleted)
         .sort((a, b) => deletedAt(b) - deletedAt(a))
-        .map((record, index, { length }) => ({ record, position: segmentPosition(index, length) })),
+        .map((entry, index, { length }) => ({ entry, position: segmentPosition(index, length) })),
     [expenses, payments],
   );
 
-  async function restore(record: Expense | Payment) {
-    await restoreRecord('title' in record ? 'expenses' : 'payments', trip.id, record.id);
-    showToast({ message: `Restored “${titleOf(record, people)}”` });
+  async function restore(entry: Entry) {
+    await restoreRecord(collectionOf(entry), trip.id, entry.id);
+    showToast({ message: `Restored “${titleOf(entry, people)}”` });
   }
 
   return (
@@ -52,22 +52,22 @@ export function DeletedExpensesScreen({ navigation, route }: ScreenProps<'Delete
         ) : (
           <FlashList
             data={rows}
-            keyExtractor={({ record }) => record.id}
+            keyExtractor={({ entry }) => entry.id}
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ padding: space.lg, paddingBottom }}
-            renderItem={({ item: { record, position } }) => (
+            renderItem={({ item: { entry, position } }) => (
               <CardSegment testID="deleted-expense" position={position}>
                 <MoneyLine
-                  record={record}
+                  entry={entry}
                   people={people}
-                  detail={`${money(record.amount, record.currency)}\nDeleted by ${asObject(people.get(record.deletedBy ?? record.updatedBy))} on ${momentLabel(deletedAt(record))}`}
+                  detail={`${money(entry.amount, entry.currency)}\nDeleted by ${asObject(people.get(entry.deletedBy ?? entry.updatedBy))} on ${momentLabel(deletedAt(entry))}`}
                 >
                   <Button
                     small
                     variant="secondary"
                     label="Restore"
-                    aria-label={`Restore ${titleOf(record, people)}`}
-                    onPress={() => attempt(restore(record))}
+                    aria-label={`Restore ${titleOf(entry, people)}`}
+                    onPress={() => attempt(restore(entry))}
                   />
                 </MoneyLine>
               </CardSegment>

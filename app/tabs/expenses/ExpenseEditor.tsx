@@ -1,41 +1,27 @@
 import { expenseCategories, maxLength } from '@wayhuddle/domain';
-import Trash from 'lucide-react-native/icons/trash';
 import { useRef } from 'react';
 import { Controller } from 'react-hook-form';
 import { StyleSheet, type TextInput, View } from 'react-native';
-import { EditorScreen } from '../../components/EditorScreen';
-import { IconButton } from '../../components/IconButton';
 import { ControlledInput } from '../../components/inputs/ControlledInput';
 import { DayInput } from '../../components/inputs/DayInput';
 import { PillsInput } from '../../components/inputs/PillsInput';
 import type { ScreenProps } from '../../navigation/routes';
-import { ChangedMeanwhile } from '../../parts/ChangedMeanwhile';
 import { space } from '../../theme/metrics';
 import { categories } from './categories';
 import { MoneyInputs } from './editor/MoneyInputs';
 import { useExpenseEditor } from './editor/useExpenseEditor';
-import { LastChange } from './LastChange';
+import { EntryEditorScreen } from './EntryEditorScreen';
 import { PersonInput } from './PersonInput';
+import { SplitInput } from './split/SplitInput';
 
 const categoryOptions = expenseCategories.map((value) => ({ value, ...categories[value] }));
 
-export function ExpenseEditor({ navigation, route: { params } }: ScreenProps<'ExpenseEditor'>) {
+export function ExpenseEditor({ route: { params } }: ScreenProps<'ExpenseEditor'>) {
   const editing = useExpenseEditor(params);
-  const { control, record, people, save, remove } = editing;
+  const { control, record, people } = editing;
   const title = useRef<TextInput>(null);
   return (
-    <EditorScreen
-      title={record.opened ? 'Edit expense' : 'New expense'}
-      onClose={navigation.goBack}
-      actions={
-        record.opened && (
-          <IconButton icon={Trash} tone="danger" label="Delete expense" onPress={() => remove.run()} />
-        )
-      }
-      notice={<ChangedMeanwhile tripId={params.tripId} editor={record} />}
-      onSave={save.run}
-      error={save.error ?? remove.error}
-    >
+    <EntryEditorScreen noun="expense" tripId={params.tripId} editing={editing}>
       <MoneyInputs editing={editing} onDone={() => title.current?.focus()} />
       <ControlledInput
         ref={title}
@@ -87,6 +73,7 @@ export function ExpenseEditor({ navigation, route: { params } }: ScreenProps<'Ex
           )}
         />
       </View>
+      <SplitInput editing={editing} />
       <ControlledInput
         control={control}
         name="note"
@@ -94,8 +81,7 @@ export function ExpenseEditor({ navigation, route: { params } }: ScreenProps<'Ex
         multiline
         limit={maxLength.note}
       />
-      {record.current && <LastChange record={record.current} people={people} />}
-    </EditorScreen>
+    </EntryEditorScreen>
   );
 }
 

@@ -1,11 +1,11 @@
 import Wallet from 'lucide-react-native/icons/wallet';
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useDeferredValue } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingButton, useFloatingButtonClearance } from '../../components/FloatingButton';
+import { useHeld } from '../../components/hooks/useHeld';
 import { SectionHeading } from '../../components/SectionHeading';
 import { type TripBooks, useBooks } from '../../data/books';
-import { deleteWithUndo } from '../../data/deletion';
 import { usePeopleOf } from '../../data/people';
 import { useUserId } from '../../data/stores';
 import { dayLabel } from '../../locale/dates';
@@ -13,8 +13,9 @@ import { rootNavigation } from '../../navigation/rootNavigation';
 import type { TabProps } from '../../navigation/routes';
 import { SwipeList } from '../../parts/swipe/SwipeList';
 import { space } from '../../theme/metrics';
-import { ExpenseRow } from './ledger/ExpenseRow';
+import { EntryRow } from './EntryRow';
 import { FilterNote } from './ledger/FilterNote';
+import { LateJoinerOffer } from './ledger/LateJoinerOffer';
 import { TotalCard } from './ledger/TotalCard';
 import { type LedgerRow, useLedger } from './ledger/useLedger';
 import { WhenBooksLoaded } from './WhenBooksLoaded';
@@ -22,10 +23,7 @@ import { money } from './wording';
 
 /** While hidden it keeps what it last showed, and adds nothing up. */
 export function ExpensesTab({ tripId, isActive }: TabProps) {
-  const books = useBooks(tripId);
-  const [shown, setShown] = useState(books);
-  if (isActive && shown !== books) setShown(books);
-  return <Ledger books={shown} />;
+  return <Ledger books={useHeld(useBooks(tripId), !isActive)} />;
 }
 
 const Ledger = memo(function Ledger({ books }: { books: TripBooks }) {
@@ -34,6 +32,8 @@ const Ledger = memo(function Ledger({ books }: { books: TripBooks }) {
   const people = usePeopleOf(trip, books.guests);
   const me = people.get(useUserId());
   const { summary, rows, filter, setFilter } = useLedger(books);
+  // Looking for late joiners reads every share, which can wait until the ledger is drawn.
+  const unhurried = useDeferredValue<TripBooks | null>(books, null);
   const paddingBottom = useFloatingButtonClearance();
 
   const drawRow = useCallback(
@@ -41,14 +41,10 @@ const Ledger = memo(function Ledger({ books }: { books: TripBooks }) {
       item.type === 'day' ? (
         <SectionHeading title={dayLabel(item.key)} trailing={money(item.total, trip.currency)} />
       ) : (
-        <ExpenseRow expense={item.expense} position={item.position} trip={trip} people={people} />
+        <EntryRow entry={item.expense} position={item.position} trip={trip} people={people} />
       ),
     [trip, people],
   );
-
-  async function deleteRow(row: LedgerRow) {
-    if (row.type === 'expense') await deleteWithUndo('expenses', tripId, row.key, row.expense.title);
-  }
 
   function add() {
     // The new expense could be one that the filter hides.
@@ -71,11 +67,12 @@ const Ledger = memo(function Ledger({ books }: { books: TripBooks }) {
           <SwipeList
             data={rows}
             renderItem={drawRow}
-            onDelete={deleteRow}
+
             contentContainerStyle={{ paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom }}
             ListHeaderComponent={
               <>
                 <TotalCard books={books} me={me} summary={summary} filter={filter} onFilter={setFilter} />
+                {unhurried && <LateJoinerOffer books={unhurried} people={people} />}
                 {filter && <FilterNote filter={filter} onClear={() => setFilter(null)} />}
               </>
             }

@@ -1,4 +1,4 @@
-import { convertedAmount, type Expense, type Payment, type TripMoney } from '@wayhuddle/domain';
+import { convertedAmount, type TripMoney } from '@wayhuddle/domain';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,10 +7,11 @@ import { Text } from '../../components/Text';
 import type { People } from '../../data/people';
 import { space } from '../../theme/metrics';
 import { categories } from './categories';
-import { money, titleOf } from './wording';
+import { type Entry, isExpense, titleOf } from './entries';
+import { money } from './wording';
 
 interface Props {
-  record: Expense | Payment;
+  entry: Entry;
   people: People;
   detail: string;
   /** What ends the line, such as its amount. */
@@ -18,13 +19,13 @@ interface Props {
 }
 
 /** How every list draws an expense or a payment. */
-export function MoneyLine({ record, people, detail, children }: Props) {
+export function MoneyLine({ entry, people, detail, children }: Props) {
   return (
     <View style={styles.line}>
-      {'category' in record ? <IconTile {...categories[record.category]} /> : <IconTile icon={HandCoins} />}
+      {isExpense(entry) ? <IconTile {...categories[entry.category]} /> : <IconTile icon={HandCoins} />}
       <View style={styles.words}>
         <Text weight="medium" numberOfLines={2}>
-          {titleOf(record, people)}
+          {titleOf(entry, people)}
         </Text>
         <Text variant="small" tone="muted">
           {detail}
@@ -36,12 +37,12 @@ export function MoneyLine({ record, people, detail, children }: Props) {
 }
 
 /** The amount as it was paid, over what it comes to in the trip's currency. */
-export function PaidAmount({ record, trip }: { record: Expense | Payment; trip: TripMoney }) {
-  const converted = record.currency === trip.currency ? undefined : convertedAmount(record, trip);
+export function PaidAmount({ entry, trip }: { entry: Entry; trip: TripMoney }) {
+  const converted = entry.currency === trip.currency ? undefined : convertedAmount(entry, trip);
   return (
     <>
       <Text weight="bold" align="right">
-        {money(record.amount, record.currency)}
+        {money(entry.amount, entry.currency)}
       </Text>
       {converted !== undefined && (
         <Text variant="small" align="right" tone={converted ? 'muted' : 'warning'}>

@@ -1,12 +1,5 @@
-import {
-  type Expense,
-  localDay,
-  type Payment,
-  printAmount,
-  printMoney,
-  printSigned,
-} from '@wayhuddle/domain';
-import type { People, Person } from '../../data/people';
+import { localDay, printAmount, printMoney, printSigned } from '@wayhuddle/domain';
+import type { Person } from '../../data/people';
 import { dayLabel, instantLabel } from '../../locale/dates';
 import { deviceLocale } from '../../locale/device';
 import type { Tone } from '../../theme/palette';
@@ -33,12 +26,6 @@ export function toneOfNet(net: string): Tone {
 export const asSubject = ({ name, isMe }: Person): string => (isMe ? 'You' : name);
 
 export const asObject = ({ name, isMe }: Person): string => (isMe ? 'you' : name);
-
-/** An expense's own title, or for a payment "Theo paid you". */
-export const titleOf = (record: Expense | Payment, people: People): string =>
-  'title' in record
-    ? record.title
-    : `${asSubject(people.get(record.fromId))} paid ${asObject(people.get(record.toId))}`;
 
 /** "Wed, Apr 7 at 09:05" */
 export const momentLabel = (instant: number): string =>

@@ -80,14 +80,17 @@ function Understood({ editing: { control, books } }: { editing: ExpenseEditing }
   const amount = readAmount(amountText, currency, deviceLocale.tag);
   const rate = readRate(rateText, deviceLocale.tag);
 
-  let sum = amount.ok ? money(amount.value, currency) : '';
-  if (amount.ok && rate.ok && currency !== trip.currency) {
-    const converted = convertedAmount(
-      { amount: amount.value, currency, rateToTrip: rate.value, rateCurrency },
-      trip,
-    );
-    if (currency !== rateCurrency) sum += ` at ${printRate(rate.value, deviceLocale.tag)}`;
-    if (converted) sum += ` = ${money(converted, trip.currency)}`;
+  function sum() {
+    if (!amount.ok) return '';
+    const typed = money(amount.value, currency);
+    if (!rate.ok || currency === trip.currency) return typed;
+    const priced = { amount: amount.value, currency, rateToTrip: rate.value, rateCurrency };
+    const steps = [...new Set([currency, rateCurrency, trip.currency])].slice(1).flatMap((step) => {
+      const converted = convertedAmount(priced, { currency: step, formerRates: trip.formerRates });
+      return converted ? money(converted, step) : [];
+    });
+    const atRate = currency === rateCurrency ? '' : ` at ${printRate(rate.value, deviceLocale.tag)}`;
+    return [typed + atRate, ...steps].join(' = ');
   }
 
   function source() {
@@ -98,7 +101,7 @@ function Understood({ editing: { control, books } }: { editing: ExpenseEditing }
 
   return (
     <Text testID="understood" variant="small" tone="muted" style={styles.understood}>
-      {[sum, source()].filter(Boolean).join(' · ') || 'Use the rate on your receipt or card statement'}
+      {[sum(), source()].filter(Boolean).join(' · ') || 'Use the rate on your receipt or card statement'}
     </Text>
   );
 }

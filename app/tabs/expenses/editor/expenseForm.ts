@@ -1,10 +1,10 @@
 import {
   checkMoney,
-  convertedAmount,
   type Expense,
   expenseSchema,
   type FieldsOf,
   lastRate,
+  needsRate,
   printAmount,
   printRate,
   readAmount,
@@ -72,7 +72,7 @@ function startingRate(start: Partial<FieldsOf<'expenses'>>, setting: Setting) {
   return amount &&
     rateToTrip &&
     rateCurrency &&
-    convertedAmount({ amount, currency, rateToTrip, rateCurrency }, trip)
+    !needsRate({ amount, currency, rateToTrip, rateCurrency }, trip)
     ? { currency, rateCurrency, rateToTrip: printRate(rateToTrip, locale) }
     : pricedIn(currency, setting);
 }

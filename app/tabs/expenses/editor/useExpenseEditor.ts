@@ -4,14 +4,12 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useLeaveGuard } from '../../../components/hooks/useLeaveGuard';
 import { useBooks } from '../../../data/books';
-import { deleteWithUndo } from '../../../data/deletion';
 import { usePeopleOf } from '../../../data/people';
 import { useUserId } from '../../../data/stores';
 import { useRecordEditor } from '../../../data/useRecordEditor';
 import { today } from '../../../locale/dates';
 import { deviceLocale } from '../../../locale/device';
 import type { EditorParams } from '../../../navigation/routes';
-import { useAction } from '../../../parts/useAction';
 import { newId } from '../../../services/ids';
 import { expenseFormSchema, pricedIn, startingForm } from './expenseForm';
 
@@ -32,16 +30,8 @@ export function useExpenseEditor(params: EditorParams<'expenses'>) {
   const { isDirty, isSubmitted } = form.formState;
   const { leave } = useLeaveGuard(isDirty || params.draft !== undefined);
 
-  const save = useAction(
-    form.handleSubmit(async ({ shares, ...fields }) => {
-      await record.save({ ...fields, shares: shares ?? equalShares(everyoneIn(trip, guests)) });
-      leave();
-    }),
-  );
-
-  const remove = useAction(async () => {
-    if (record.current?.deleted === false)
-      await deleteWithUndo('expenses', trip.id, id, record.current.title);
+  const submit = form.handleSubmit(async ({ shares, ...fields }) => {
+    await record.save({ ...fields, shares: shares ?? equalShares(everyoneIn(trip, guests)) });
     leave();
   });
 
@@ -59,7 +49,18 @@ export function useExpenseEditor(params: EditorParams<'expenses'>) {
     if (isSubmitted) void form.trigger(['amount', 'rateToTrip', 'exactAmounts']);
   }
 
-  return { id, control: form.control, record, books, people, save, remove, setCurrency, recheck };
+  return {
+    id,
+    control: form.control,
+    getValues: form.getValues,
+    record,
+    books,
+    people,
+    submit,
+    leave,
+    setCurrency,
+    recheck,
+  };
 }
 
 export type ExpenseEditing = ReturnType<typeof useExpenseEditor>;

@@ -42,6 +42,8 @@ export function worthOf(record: Priced, { currency, formerRates }: TripMoney): W
   return worth;
 }
 
+export const needsRate = (record: Priced, trip: TripMoney): boolean => worthOf(record, trip) === null;
+
 /** In the trip's currency, rounded to its minor unit. Null means that it needs a rate. */
 export function convertedAmount(record: Priced, trip: TripMoney): string | null {
   const worth = worthOf(record, trip);

@@ -1,7 +1,7 @@
 export { countryName, regionCurrency } from '../tables';
 export { apportion } from './apportion';
 export * from './balances';
-export { changeTripCurrency, convertedAmount, type TripMoney } from './convert';
+export { changeTripCurrency, convertedAmount, needsRate, type TripMoney } from './convert';
 export { currencyCodes, currencyName, isCurrency, minorDigits } from './currency';
 export * from './defaults';
 export * from './ledger';
@@ -14,9 +14,10 @@ export {
   amountLeft,
   amountSchema,
   checkMoney,
+  checkParties,
   currencySchema,
   formerRateSchema,
   rateSchema,
 } from './schemas';
 export * from './settle';
-export { equalShares, expensesWithout, sharesToSave, splitToEdit } from './split';
+export { equalShares, lateJoiners, sharesToSave, type Split, splitToEdit } from './split';

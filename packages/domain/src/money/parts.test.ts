@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { aGuest, anExpense, seeded, tripIn } from '../../../../test/support/money';
 import { apportionEvenly } from './apportion';
-import { apportion, equalShares, everyoneIn, expensesWithout, partsOf, sharesToSave, splitToEdit } from '.';
+import { apportion, equalShares, everyoneIn, lateJoiners, partsOf, sharesToSave, splitToEdit } from '.';
 
 const euros = tripIn('EUR');
 const parts = (fields, guests = []) => partsOf(anExpense(fields), euros, guests);
@@ -124,5 +124,11 @@ it('offers a late joiner only what was split among everyone without them', () =>
     { exactAmounts: { ana: '10' } },
     { deleted: true },
   ].map(anExpense);
-  expect(expensesWithout('dev', [amongEveryone, ...others], [aGuest('gil', 'dev')])).toEqual([amongEveryone]);
+  const expenses = [amongEveryone, ...others];
+  const missedByDev = (guests) =>
+    lateJoiners({ memberIds: ['ana', 'dev'] }, expenses, guests).find(({ personId }) => personId === 'dev')
+      .missed;
+  expect(missedByDev([aGuest('gil', 'dev')])).toEqual([amongEveryone]);
+  expect(missedByDev([aGuest('gil')])).toHaveLength(2);
+  expect(lateJoiners({ memberIds: ['ana'] }, expenses, [])).toEqual([]);
 });

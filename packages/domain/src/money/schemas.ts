@@ -68,3 +68,11 @@ export function checkMoney(money: Money, context: z.RefinementCtx): void {
     refuse(['exactAmounts'], `The parts add up to ${left.startsWith('-') ? 'more' : 'less'} than the amount`);
   }
 }
+
+export function checkParties(
+  { fromId, toId }: { fromId: string; toId: string },
+  context: z.RefinementCtx,
+): void {
+  if (fromId === toId)
+    context.addIssue({ code: 'custom', path: ['toId'], message: 'Choose two different people' });
+}

@@ -1,6 +1,7 @@
+import type { Trip } from '../records/owned';
 import type { Expense } from '../records/shared';
 import { sumOf } from './decimal';
-import { type Claims, claimsOf, type GuestPlace } from './people';
+import { type Claims, claimsOf, everyoneIn, type GuestPlace } from './people';
 
 export type Split = Pick<Expense, 'shares' | 'exactAmounts'>;
 
@@ -49,16 +50,38 @@ export const sharesToSave = (
   ...chosen,
 });
 
-/** The expenses that were split equally among everyone before this person was there. */
-export function expensesWithout(
-  personId: string,
+/** Those of `personIds` who came after an expense was split equally among everyone. */
+function absentFrom(
+  { deleted, shares, exactAmounts }: Expense,
+  personIds: string[],
+  claims: Claims,
+): string[] {
+  const unnamed = deleted || exactAmounts ? [] : personIds.filter((id) => !Object.hasOwn(shares, id));
+  if (unnamed.length === 0) return unnamed;
+  const weights = sharesByPerson(shares, claims);
+  return [...weights.values()].every((weight) => weight === 1)
+    ? unnamed.filter((id) => !weights.has(id))
+    : [];
+}
+
+let known = { key: '', absent: new WeakMap<Expense, string[]>() };
+
+/** Who joined late, each with the expenses that were split equally among everyone before they were there. */
+export function lateJoiners(
+  trip: Pick<Trip, 'memberIds'>,
   expenses: readonly Expense[],
   guests: readonly GuestPlace[],
-): Expense[] {
+): { personId: string; missed: Expense[] }[] {
   const claims = claimsOf(guests);
-  return expenses.filter(({ deleted, shares, exactAmounts }) => {
-    if (deleted || exactAmounts || Object.hasOwn(shares, personId)) return false;
-    const weights = sharesByPerson(shares, claims);
-    return !weights.has(personId) && [...weights.values()].every((weight) => weight === 1);
-  });
+  const everyone = everyoneIn(trip, guests);
+  const key = `${everyone.join()} ${claims.key}`;
+  if (known.key !== key) known = { key, absent: new WeakMap() };
+
+  const missedBy = new Map(everyone.map((id) => [id, [] as Expense[]]));
+  for (const expense of expenses) {
+    let absent = known.absent.get(expense);
+    if (!absent) known.absent.set(expense, (absent = absentFrom(expense, everyone, claims)));
+    for (const id of absent) missedBy.get(id)?.push(expense);
+  }
+  return [...missedBy].flatMap(([personId, missed]) => (missed.length > 0 ? [{ personId, missed }] : []));
 }

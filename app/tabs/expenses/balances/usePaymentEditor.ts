@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { checkParties, needsRate, paymentSchema, readAmount, seenLookAlikes } from '@wayhuddle/domain';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useLeaveGuard } from '../../../components/hooks/useLeaveGuard';
+import { useBooks } from '../../../data/books';
+import { usePeopleOf } from '../../../data/people';
+import { useUserId } from '../../../data/stores';
+import { useRecordEditor } from '../../../data/useRecordEditor';
+import { today } from '../../../locale/dates';
+import { deviceLocale } from '../../../locale/device';
+import type { EditorParams } from '../../../navigation/routes';
+import { valueOf } from '../editor/expenseForm';
+import { figure } from '../wording';
+
+const { currency, date } = paymentSchema.shape;
+const person = z.string().min(1, 'Choose a person');
+
+const resolver = zodResolver(
+  z.intersection(
+    z.object({ fromId: person, toId: person, date }).superRefine(checkParties),
+    z.object({ amount: z.string(), currency }).transform((typed, context) => ({
+      ...typed,
+      amount: valueOf(readAmount(typed.amount, typed.currency, deviceLocale.tag), 'amount', context),
+    })),
+  ),
+);
+
+export function usePaymentEditor(params: EditorParams<'payments'>) {
+  const record = useRecordEditor('payments', params);
+  const books = useBooks(params.tripId);
+  const { trip } = books;
+  const people = usePeopleOf(trip, books.guests);
+  const userId = useUserId();
+
+  const start = {
+    fromId: userId,
+    toId: '',
+    amount: '',
+    currency: trip.currency,
+    date: today(),
+    ...record.startingValues,
+  };
+  // A payment has no rate of its own, so one that the trip cannot convert is typed again in the trip's currency.
+  const unconverted = start.amount && needsRate(start, trip) ? start : undefined;
+  const priced = unconverted
+    ? { amount: '', currency: trip.currency }
+    : { amount: start.amount && figure(start.amount, start.currency), currency: start.currency };
+  const form = useForm({
+    resolver,
+    defaultValues: { fromId: start.fromId, toId: start.toId, date: start.date, ...priced },
+  });
+
+  const wasRefused = Boolean(params.recordId && params.draft);
+  const { leave } = useLeaveGuard(form.formState.isDirty || wasRefused);
+
+  const submit = form.handleSubmit(async (fields) => {
+    await record.save({
+      ...fields,
+      distinctFrom: record.opened?.distinctFrom ?? seenLookAlikes(fields, books),
+    });
+    leave();
+  });
+
+  // Those who have left can still pay and be paid.
+  const known = [...Object.keys(trip.people), start.fromId, start.toId];
+  return {
+    control: form.control,
+    record,
+    people,
+    known,
+    unconverted,
+    suggested: wasRefused ? undefined : params.draft,
+    submit,
+    leave,
+  };
+}
