@@ -22,9 +22,12 @@ export async function seedExpenses(seed: Seeder, trip: Trip): Promise<void> {
   const inDollars = { currency: 'USD', rateToTrip: '1350' };
 
   await seed.guests(trip, [{ id: hana, name: 'Hana' }]);
-  await seed.expenses(trip, [
+  const expenses = [
     expense(1, 'Hanok, three nights', '420000', 'lodging', 'mina'),
-    expense(1, 'Two eSIMs', '24.50', 'other', 'theo', { ...inDollars, shares: { theo: 1, priya: 1 } }),
+    expense(1, 'Two eSIMs', '24.50', 'other', 'theo', {
+      ...inDollars,
+      shares: { mina: 0, jonas: 0, theo: 1, priya: 1 },
+    }),
     expense(1, 'Airport train', '44000', 'transport', 'jonas'),
     expense(1, 'Tower tickets', '88000', 'activity', 'priya'),
     expense(2, 'Tea and ceramics', '48000', 'shopping', 'priya', {
@@ -43,7 +46,12 @@ export async function seedExpenses(seed: Seeder, trip: Trip): Promise<void> {
     expense(5, 'Market breakfast', '72000', 'food', 'jonas'),
     expense(5, 'Airport taxi, two bags', '23600', 'transport', 'priya'),
     expense(5, 'Ramen stalls', '5000', 'food', 'theo', inYen),
-  ]);
+  ];
+  const withoutHana = { mina: 1, jonas: 1, priya: 1, theo: 1, [hana]: 0 };
+  await seed.expenses(
+    trip,
+    expenses.map((each) => ({ shares: withoutHana, ...each })),
+  );
   await seed.payments(trip, [
     { fromId: 'theo', toId: 'mina', amount: '50000', date: dayOf(trip, 4), createdBy: 'theo' },
   ]);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { maxCount, maxLength } from '../limits';
-import { amountSchema, checkMoney, currencySchema, rateSchema } from '../money/schemas';
+import { amountSchema, checkMoney, checkParties, currencySchema, rateSchema } from '../money/schemas';
 import {
   clockTimeSchema,
   countryCodeSchema,
@@ -102,10 +102,7 @@ export const paymentSchema = z
     distinctFrom: z.record(idSchema, z.boolean()),
   })
   .superRefine(checkMoney)
-  .refine((payment) => payment.fromId !== payment.toId, {
-    path: ['toId'],
-    error: 'Choose two different people',
-  });
+  .superRefine(checkParties);
 export type Payment = z.infer<typeof paymentSchema>;
 
 export const guestSchema = z.object({
