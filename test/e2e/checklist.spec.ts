@@ -7,6 +7,7 @@ import {
   openItem,
   tickBox,
 } from './steps/checklist';
+import { fromTripMenu } from './steps/trips';
 import { expect, expectAccessible, seed, stored, test } from './support';
 
 const tag = '@checklist';
@@ -123,8 +124,7 @@ test('changes made apart are both kept', { tag }, async ({ person }) => {
 test('the editor says what is wrong, and starts a section', { tag }, async ({ person }) => {
   const mina = await person('Mina');
   await mina.openTrip(await seed.trip([mina]), 'Checklist');
-  await mina.button('Trip menu').tap();
-  await mina.button('New item').tap();
+  await fromTripMenu(mina, 'New item');
   await mina.button('Section: General').tap();
   await mina.page.getByRole('radio', { name: 'New section' }).tap();
   await mina.button('Save').tap();

@@ -7,6 +7,7 @@ import {
   tickBox,
   typeItems,
 } from './steps/checklist';
+import { fromTripMenu } from './steps/trips';
 import { expect, expectAccessible, seed, stored, test } from './support';
 
 const tag = '@checklist';
@@ -92,8 +93,7 @@ test('a starter list that two people pick arrives once', { tag }, async ({ perso
   for (const phone of [mina, jonas]) await phone.goOnline();
   for (const phone of [mina, jonas]) await expect(checklistProgress(phone)).toHaveText('1/12');
 
-  await mina.button('Trip menu').tap();
-  await mina.button('Add a starter list').tap();
+  await fromTripMenu(mina, 'Add a starter list');
   await mina.button('Domestic').tap();
   await expect(mina.text('Added 7 items')).toBeVisible();
   await expect(checklistProgress(jonas)).toHaveText('1/19');

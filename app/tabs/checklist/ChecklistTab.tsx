@@ -6,6 +6,7 @@ import { WhenLoaded } from '../../parts/WhenLoaded';
 import { EmptyChecklist } from './EmptyChecklist';
 import { ItemList } from './ItemList';
 import { ItemSheets } from './ItemSheets';
+import { KeyboardRoom } from './KeyboardRoom';
 import type { OpenSheet } from './openSheet';
 import { SectionSheets } from './SectionSheets';
 import { startAdding } from './useAdding';
@@ -33,6 +34,7 @@ export function ChecklistTab(props: TabProps) {
       ) : (
         <ItemList {...list} tripId={tripId} openSheet={openSheet} />
       )}
+      <KeyboardRoom adding={adding} />
       <ItemSheets tripId={tripId} sheet={sheet} setSheet={setSheet} rows={rows} />
       <SectionSheets tripId={tripId} sheet={sheet} setSheet={setSheet} sections={sections} adding={adding} />
     </WhenLoaded>

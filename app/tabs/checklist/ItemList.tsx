@@ -45,7 +45,7 @@ export const ItemList = memo(function ItemList({ tripId, rows, adding, openSheet
   const paddingBottom = useBottomInset() + TOAST_ROOM;
   const [list, setList] = useState<List | null>(null);
   const { gesture, lifted, isDragging, ...dragPlaces } = useItemDrag(tripId, list);
-  const { keyboardHeight, onResize } = useInputInSight(list, rows, adding);
+  const { onResize } = useInputInSight(list, rows, adding);
 
   const actions = useMemo<ItemActions>(
     () => ({
@@ -105,7 +105,7 @@ export const ItemList = memo(function ItemList({ tripId, rows, adding, openSheet
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} onLayout={onResize} style={[styles.window, { marginBottom: keyboardHeight }]}>
+      <View collapsable={false} onLayout={onResize} style={styles.window}>
         <FlashList
           ref={setList}
           data={rows}

@@ -1,15 +1,13 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { edgesOf, type List } from './listGeometry';
 import { TOAST_ROOM } from './rowMetrics';
 import type { Row } from './rows';
 import type { Adding } from './useAdding';
 
-/** Keeps the input above the keyboard while it opens, and while new items push the input down. */
+/** Keeps the input in the list's window as the keyboard shrinks that, and as new items push the input down. */
 export function useInputInSight(list: List | null, rows: Row[], adding: Adding) {
   const isTyping = useStore(adding, (state) => state.isTyping);
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isTyping && isVisible ? height : 0));
   const index = isTyping ? rows.findIndex(({ type }) => type === 'input') : -1;
   const [resizes, setResizes] = useState(0);
 
@@ -29,5 +27,5 @@ export function useInputInSight(list: List | null, rows: Row[], adding: Adding) 
     if (adding.getState().isTyping) setResizes((count) => count + 1);
   }, [adding]);
 
-  return { keyboardHeight, onResize };
+  return { onResize };
 }

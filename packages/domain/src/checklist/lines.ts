@@ -2,14 +2,11 @@ const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 
 const INVISIBLE_EDGES = /^[\s\u200b\u2060]+|[\u200b\u2060]+$/g;
 
-/** Signs that are nothing but bullets. The last two are what word processors put on the clipboard. */
-const BULLET = /[•◦‣⁃∙·・･▪▫■□◻◼●○◆◇▶►➤☐☑☒✓✔✅⬜\uf0b7\uf0a7]\ufe0f?|\[[ xX]?\]|[①-⑳]/;
-
-// These can also start an item, as in "-10° sleeping bag" or "1.5 l bottle", so what follows decides.
-const DASH = /[-–—*+]+(?=\s|$)|[-–—*](?=\p{L})/u;
+// Word processors copy their bullets as \uf0b7 and \uf0a7. A dash or a number can also start an item, as in
+// "-10° sleeping bag" or "1.5 l bottle", so there what follows decides.
+const BULLETS =
+  /^(?:(?:[•◦‣⁃∙·・･▪▫■□◻◼●○◆◇▶►➤☐☑☒✓✔✅⬜①-⑳\uf0b7\uf0a7]\ufe0f?|\[[ xX]?\]|[-–—*+]+(?=\s|$)|[-–—*](?=\p{L}))\s*)+/u;
 const NUMBER = /^\(?\p{Nd}{1,3}[.)．）、](?:\s+|$|(?=\p{L}))/u;
-
-const BULLETS = new RegExp(`^(?:(?:${BULLET.source}|${DASH.source})\\s*)+`, 'u');
 
 const withoutBullets = (line: string) => line.replace(INVISIBLE_EDGES, '').replace(BULLETS, '').trim();
 
