@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, use, useLayoutEffect, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { CardSegment, type SegmentPosition } from '../../components/Card';
@@ -10,7 +11,7 @@ import { Text } from '../../components/Text';
 import { motion } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themedStyles';
 import { SwipeControls } from './swipeControls';
-import { ACTION_WIDTH, type SwipeMotion, UNFOLDED } from './useSwipeMotion';
+import { ACTION_WIDTH, SLOP, type SwipeMotion, UNFOLDED } from './useSwipeMotion';
 
 const SCREEN_READER_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
@@ -77,16 +78,20 @@ function DeleteAction({
     const toEdge = offset.get() + ACTION_WIDTH;
     return { transform: [{ translateX: toEdge > 0 ? toEdge : toEdge * leap.get() }] };
   });
+  // Chrome sends no click for a tap that closely follows a flick, so the button alone would miss it.
+  const tap = Gesture.Tap().maxDistance(SLOP).runOnJS(true).onStart(onPress);
   return (
     <View style={[StyleSheet.absoluteFill, styles.behind]}>
-      <Animated.View style={[styles.action, following]}>
-        <Tappable onPress={onPress} style={styles.button}>
-          <Icon icon={Trash} size={18} tone="onDark" />
-          <Text variant="small" tone="onDark" maxFontSizeMultiplier={1.5}>
-            Delete
-          </Text>
-        </Tappable>
-      </Animated.View>
+      <GestureDetector gesture={tap} touchAction="pan-y">
+        <Animated.View style={[styles.action, following]}>
+          <Tappable onPress={onPress} style={styles.button}>
+            <Icon icon={Trash} size={18} tone="onDark" />
+            <Text variant="small" tone="onDark" maxFontSizeMultiplier={1.5}>
+              Delete
+            </Text>
+          </Tappable>
+        </Animated.View>
+      </GestureDetector>
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { motion, space } from '../../theme/metrics';
 
 export const ACTION_WIDTH = 88;
 export const UNFOLDED = 10_000;
-const SLOP = 10;
+export const SLOP = 10;
 /** The part of the list's width past which letting go deletes. */
 const ALL_THE_WAY = 0.75;
 /** A flick counts as the distance that it would cover in this many seconds. */

@@ -1,8 +1,9 @@
 import type { Locator } from '@playwright/test';
-import { expect, swipe } from '../support';
+import type { Trip } from '@wayhuddle/domain';
+import { expect, seed, stored, swipe } from '../support';
 import type { Phone } from '../support/phone';
 
-export interface ExpenseEntry {
+interface ExpenseEntry {
   title?: string;
   amount?: string;
   currency?: string;
@@ -53,7 +54,43 @@ export async function swipeAndDelete(row: Locator) {
   await expect(row).toBeHidden();
 }
 
-export async function fromTripMenu(phone: Phone, action: string) {
-  await phone.button('Trip menu').tap();
-  await phone.page.getByRole('dialog').getByRole('button', { name: action }).tap();
+/** From the expense editor. Returns the sheet. */
+export async function openSplit(phone: Phone, mode: 'Equally' | 'By shares' | 'By amounts') {
+  await phone.button(/^Split: /).tap();
+  const sheet = phone.page.getByRole('dialog', { name: 'Split' });
+  await sheet.getByRole('tab', { name: mode }).tap();
+  return sheet;
+}
+
+/** The line under the total that says what the user owes or is owed, and opens Balances. */
+export const ownBalance = (phone: Phone) => phone.button(/^You .* Balances$/);
+
+export const suggestions = ({ page }: Phone) => page.getByTestId('suggestion');
+
+/** From Balances, and back to it. Without an amount, the payment is in full. */
+export async function markPaid(phone: Phone, suggestion: string, amount?: string) {
+  await suggestions(phone).filter({ hasText: suggestion }).getByRole('button', { name: 'Mark paid' }).tap();
+  if (amount) await phone.field('Amount').fill(amount);
+  await saveEditor(phone);
+}
+
+export async function expectBalances({ page }: Phone, nets: Record<string, string>) {
+  await expect(page.getByTestId('balance')).toHaveCount(Object.keys(nets).length);
+  for (const [name, net] of Object.entries(nets))
+    await expect(
+      page.getByTestId('balance').filter({ hasText: name }).getByText(net, { exact: true }),
+    ).toBeVisible();
+}
+
+/** What the server holds that is not deleted, as sorted "Taxi 14" lines. */
+export const storedLedger = async (trip: Trip) =>
+  (await stored.records(trip, 'expenses'))
+    .filter(({ deleted }) => !deleted)
+    .map(({ title, amount }) => `${title} ${amount}`)
+    .sort();
+
+/** A trip of these people, whom it returns in the same order. The first owns it. */
+export async function seedGroup(names: string[], fields?: Parameters<typeof seed.trip>[1]) {
+  const users = await Promise.all(names.map((name) => seed.user(name)));
+  return { users, trip: await seed.trip(users, fields) };
 }

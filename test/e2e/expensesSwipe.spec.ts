@@ -1,0 +1,164 @@
+import type { Locator } from '@playwright/test';
+import { expenseRow, logExpense, seedGroup, storedLedger, swipeAndDelete, tripTotal } from './steps/expenses';
+import { fromTripMenu } from './steps/trips';
+import { expect, expectAccessible, seed, stored, swipe, test, touch } from './support';
+
+const tag = '@expenses';
+const OPEN = -88;
+
+/** How far a row has slid from its place. */
+const slide = (row: Locator) =>
+  row.evaluate((card) =>
+    Math.round(
+      card.lastElementChild.getBoundingClientRect().x - card.getBoundingClientRect().x - card.clientLeft,
+    ),
+  );
+
+test('a row follows the finger, opens alone, and shuts on a tap or a scroll', { tag }, async ({ person }) => {
+  const { users, trip } = await seedGroup(['Mina', 'Jonas']);
+  await seed.expenses(
+    trip,
+    Array.from({ length: 40 }, () => ({})),
+  );
+  const mina = await person(users[0]);
+  await mina.openTrip(trip, 'Expenses');
+  const [first, second, third] = [40, 39, 38].map((number) => expenseRow(mina, `Expense ${number}`));
+  const open = async (row: Locator) => {
+    await swipe(row, { x: -150 });
+    await expect.poll(() => slide(row)).toBe(OPEN);
+  };
+
+  const finger = await touch(first);
+  await finger.moveBy({ x: -60 });
+  const partWay = await slide(first);
+  await finger.moveBy({ x: -60 });
+  await expect.poll(() => slide(first)).toBe(partWay - 60);
+  await finger.moveBy({ x: 110 });
+  await finger.lift();
+  await expect.poll(() => slide(first)).toBe(0);
+
+  await open(first);
+  await expectAccessible(mina.page);
+  await open(second);
+  expect(await slide(first)).toBe(0);
+
+  for (const elsewhere of [second, first, mina.text('Trip total')]) {
+    await elsewhere.tap();
+    await expect(mina.button('Delete')).toBeHidden();
+    await expect(second).toBeVisible();
+    await open(second);
+  }
+  await swipe(second, { y: -60 });
+  await expect(mina.button('Delete')).toBeHidden();
+
+  await test.step('Delete removes the swiped row, whatever arrives meanwhile', async () => {
+    await open(third);
+    await seed.expenses(trip, [{ title: 'From Jonas', payerId: users[1].id }]);
+    await expect(expenseRow(mina, 'From Jonas')).toBeVisible();
+    await mina.button('Delete').tap();
+    await expect(mina.page.getByTestId('toast')).toContainText('Deleted “Expense 38”');
+    await expect(third).toBeHidden();
+  });
+
+  await test.step('a swipe all the way deletes without a tap', async () => {
+    await open(second);
+    await swipe(second, { x: -250 });
+    await expect(second).toBeHidden();
+    await expect(tripTotal(mina)).toHaveText('390,000 KRW');
+  });
+
+  await test.step('a mouse can swipe too, and does not open the editor by it', async () => {
+    await first.hover();
+    await mina.page.mouse.down();
+    await mina.page.mouse.move(60, (await first.boundingBox()).y + 30, { steps: 12 });
+    await mina.page.mouse.up();
+    await expect.poll(() => slide(first)).toBe(OPEN);
+  });
+
+  await test.step('no recycled row is open, and the place survives the editor', async () => {
+    const last = expenseRow(mina, 'Expense 1');
+    await mina.page.mouse.wheel(0, 5000);
+    await expect(last).toBeInViewport();
+    await expect(mina.button('Delete')).toBeHidden();
+    const slides = async () => [
+      ...new Set(await Promise.all((await mina.page.getByTestId('expense').all()).map(slide))),
+    ];
+    await expect.poll(slides).toEqual([0]);
+    await last.tap();
+    await mina.button('Close').tap();
+    await expect(last).toBeInViewport();
+    await open(last);
+  });
+});
+
+test('Undo restores the newest deletion first, unseen by the others', { tag }, async ({ person }) => {
+  const { users, trip } = await seedGroup(['Mina', 'Jonas']);
+  const [, twenty, thirty] = await seed.expenses(trip, [
+    { title: 'Ten', amount: '10' },
+    { title: 'Twenty', amount: '20' },
+    { title: 'Thirty', amount: '30' },
+  ]);
+  const storedAs = async ({ id }) => (await stored.records(trip, 'expenses')).find((each) => each.id === id);
+  const [mina, jonas] = await Promise.all(users.map((user) => person(user)));
+  await Promise.all([mina, jonas].map((phone) => phone.openTrip(trip, 'Expenses')));
+
+  await swipeAndDelete(expenseRow(mina, 'Ten'));
+  await swipeAndDelete(expenseRow(mina, 'Twenty'));
+  await expect(tripTotal(mina)).toHaveText('30 KRW');
+  await mina.tab('Checklist').tap();
+  await mina.button('Undo').tap();
+  await mina.tab('Expenses').tap();
+  await expect.poll(() => slide(expenseRow(mina, 'Twenty'))).toBe(0);
+  await expect(tripTotal(mina)).toHaveText('50 KRW');
+  await expect(tripTotal(jonas)).toHaveText('50 KRW');
+  expect(await storedAs(twenty)).toMatchObject({ deleted: false, rev: twenty.rev });
+
+  await test.step('from the editor, through another’s edit and out of the trip', async () => {
+    await expenseRow(mina, 'Thirty').tap();
+    await mina.button('Delete expense').tap();
+    await seed.expenses(trip, [{ ...thirty, title: 'Ferry', rev: thirty.rev + 1 }]);
+    await mina.button('Back').tap();
+    await mina.button('Undo').tap();
+    await mina.openTrip(trip, 'Expenses');
+    await expect(expenseRow(mina, 'Ferry')).toContainText('30 KRW');
+  });
+
+  await test.step('anyone can restore what was not undone', async () => {
+    await fromTripMenu(jonas, 'Recently deleted');
+    await expect(jonas.page.getByTestId('deleted-expense')).toHaveText(/^Ten10 KRW\sDeleted by Mina/);
+    await expectAccessible(jonas.page);
+    await jonas.button('Restore Ten').tap();
+    await expect(jonas.text('Nothing deleted')).toBeVisible();
+    await expect(tripTotal(mina)).toHaveText('60 KRW');
+  });
+});
+
+test(
+  'offline, an unsent expense can be undone, and a deletion outlives a kill',
+  { tag },
+  async ({ person }) => {
+    const { users, trip } = await seedGroup(['Mina']);
+    await seed.expenses(trip, [{ title: 'Hotel' }]);
+    const mina = await person(users[0]);
+    await mina.openTrip(trip, 'Expenses');
+    await expect(tripTotal(mina)).toHaveText('10,000 KRW');
+
+    await mina.goOffline();
+    for (const [title, amount] of Object.entries({ Taxi: '12', Tea: '3', Ferry: '20' }))
+      await logExpense(mina, { title, amount });
+    await expenseRow(mina, 'Taxi').tap();
+    await mina.field('Amount').fill('14');
+    await mina.button('Save').tap();
+    await swipeAndDelete(expenseRow(mina, 'Ferry'));
+    await mina.button('Undo').tap();
+    await expect.poll(() => slide(expenseRow(mina, 'Ferry'))).toBe(0);
+    await swipeAndDelete(expenseRow(mina, 'Tea'));
+    await swipeAndDelete(expenseRow(mina, 'Hotel'));
+
+    await mina.restart();
+    await mina.openTrip(trip, 'Expenses');
+    await expect(tripTotal(mina)).toHaveText('34 KRW');
+    await mina.goOnline();
+    await expect.poll(() => storedLedger(trip)).toEqual(['Ferry 20', 'Taxi 14']);
+  },
+);
