@@ -101,8 +101,11 @@ test(
     await test.step('payer and receiver both mark one payment', async () => {
       await theo.goOffline();
       await markPaid(theo, 'You pay Mina');
-      await markPaid(mina, 'Theo pays you');
+      await expect(suggestions(mina)).toHaveText([/Theo pays you144,000 KRW/]);
+      await mina.button('Mark paid').tap();
       await theo.goOnline();
+      await expect(mina.text('Theo just marked 144,000 KRW of this as paid.')).toBeVisible();
+      await saveEditor(mina);
       for (const phone of [mina, theo]) await expect(phone.text('Same payment?')).toBeVisible();
       await expectAccessible(mina.page);
       await mina.button('Yes, count it once').tap();

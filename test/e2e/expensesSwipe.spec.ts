@@ -139,7 +139,7 @@ test(
   async ({ person }) => {
     const { users, trip } = await seedGroup(['Mina']);
     await seed.expenses(trip, [{ title: 'Hotel' }]);
-    const mina = await person(users[0]);
+    const mina = await person(users[0], { reducedMotion: 'reduce' });
     await mina.openTrip(trip, 'Expenses');
     await expect(tripTotal(mina)).toHaveText('10,000 KRW');
 

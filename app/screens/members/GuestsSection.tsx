@@ -45,7 +45,7 @@ export function GuestsSection({ tripId }: { tripId: string }) {
         ))}
         <ListRow
           title="Add guest"
-          detail="Someone without the app, who can pay and owe"
+          detail="Can pay and owe without the app"
           leading={<IconTile icon={Plus} />}
           onPress={() => open('name')}
         />

@@ -60,7 +60,7 @@ export function DeletedExpensesScreen({ navigation, route }: ScreenProps<'Delete
                 <MoneyLine
                   entry={entry}
                   people={people}
-                  detail={`${money(entry.amount, entry.currency)}\nDeleted by ${asObject(people.get(entry.deletedBy ?? entry.updatedBy))} on ${momentLabel(deletedAt(entry))}`}
+                  detail={`${money(entry.amount, entry.currency)}\nDeleted by ${asObject(people.get(entry.deletedBy ?? entry.updatedBy))}\n${momentLabel(deletedAt(entry))}`}
                 >
                   <Button
                     small

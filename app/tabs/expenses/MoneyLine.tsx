@@ -57,10 +57,12 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    flexWrap: 'wrap',
+    columnGap: space.md,
     paddingHorizontal: space.md,
     paddingVertical: 10,
   },
-  words: { flex: 1 },
-  end: { maxWidth: '45%' },
+  words: { flex: 1, minWidth: '36%' },
+  // An amount too long for the line moves below it, rather than break between its digits.
+  end: { maxWidth: '100%', marginLeft: 'auto' },
 });

@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test';
 import type { Trip } from '@wayhuddle/domain';
 import { expect, seed, stored, swipe } from '../support';
 import type { Phone } from '../support/phone';
+import { chooseCurrency } from './trips';
 
 interface ExpenseEntry {
   title?: string;
@@ -18,21 +19,18 @@ export const expenseRow = ({ page }: Phone, title: string) =>
 
 export const tripTotal = ({ page }: Phone) => page.getByTestId('trip-total');
 
-/** Chooses in the sheet behind a field such as "Currency" or "Paid by". */
-export async function pick(phone: Phone, field: string, option: string) {
-  await phone.button(new RegExp(`^${field}: `)).tap();
-  const sheet = phone.page.getByRole('dialog', { name: field });
-  if (/currency/i.test(field)) await sheet.getByLabel('Search currencies', { exact: true }).fill(option);
-  await sheet.getByRole('radio', { name: new RegExp(`^${option}`) }).tap();
+async function choosePayer(phone: Phone, name: string) {
+  await phone.button(/^Paid by: /).tap();
+  await phone.page.getByRole('dialog').getByRole('radio', { name }).tap();
 }
 
 export async function fillExpense(phone: Phone, entry: ExpenseEntry) {
   if (entry.amount !== undefined) await phone.field('Amount').fill(entry.amount);
-  if (entry.currency) await pick(phone, 'Currency', entry.currency);
+  if (entry.currency) await chooseCurrency(phone, 'Currency', entry.currency);
   if (entry.rate !== undefined) await phone.field('Exchange rate').fill(entry.rate);
   if (entry.title !== undefined) await phone.field('Title').fill(entry.title);
   if (entry.category) await phone.page.getByRole('radio', { name: entry.category }).tap();
-  if (entry.payer) await pick(phone, 'Paid by', entry.payer);
+  if (entry.payer) await choosePayer(phone, entry.payer);
   if (entry.date) await phone.page.getByLabel('Date', { exact: true }).fill(entry.date);
 }
 

@@ -46,6 +46,7 @@ function draw(row: BalanceRow, trip: Trip, people: People) {
           person={people.get(row.balance.personId)}
           net={row.balance.net}
           reach={row.reach}
+          longestNet={row.longestNet}
           position={row.position}
         />
       );

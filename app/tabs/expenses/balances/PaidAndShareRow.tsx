@@ -41,8 +41,15 @@ export const PaidAndShareRow = memo(function PaidAndShareRow({ name, paid, share
 });
 
 const useStyles = themedStyles((palette) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+    padding: space.md,
+  },
   head: { backgroundColor: palette.quiet },
-  name: { flex: 1 },
-  figure: { minWidth: '25%', maxWidth: '36%' },
+  name: { flex: 1, minWidth: '25%' },
+  figure: { minWidth: '25%', maxWidth: '100%' },
 }));

@@ -1,7 +1,9 @@
 import { amountLeft, readAmount } from '@wayhuddle/domain';
+import Info from 'lucide-react-native/icons/info';
 import { Controller, useWatch } from 'react-hook-form';
 import { ControlledInput } from '../../../components/inputs/ControlledInput';
 import { DayInput } from '../../../components/inputs/DayInput';
+import { NoticeStrip } from '../../../components/NoticeStrip';
 import { deviceLocale } from '../../../locale/device';
 import type { ScreenProps } from '../../../navigation/routes';
 import { EntryEditorScreen } from '../EntryEditorScreen';
@@ -16,9 +18,16 @@ const parties = [
 
 export function PaymentEditor({ route: { params } }: ScreenProps<'PaymentEditor'>) {
   const editing = usePaymentEditor(params);
-  const { control, people, known } = editing;
+  const { control, people, known, recordedMeanwhile: other } = editing;
   return (
     <EntryEditorScreen noun="payment" tripId={params.tripId} editing={editing}>
+      {other && (
+        <NoticeStrip
+          rounded
+          icon={Info}
+          message={`${people.get(other.createdBy).name} just marked ${money(other.amount, other.currency)} of this as paid.`}
+        />
+      )}
       <AmountInput {...editing} />
       {parties.map(({ name, label }) => (
         <Controller

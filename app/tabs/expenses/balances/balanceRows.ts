@@ -10,13 +10,14 @@ import {
 } from '@wayhuddle/domain';
 import { segmentPosition, type SegmentPosition } from '../../../components/Card';
 import { countOf } from '../../../locale/words';
+import { signedFigure } from '../wording';
 
-export type Suggestion = ReturnType<typeof suggestedPayments>[number];
+type Suggestion = ReturnType<typeof suggestedPayments>[number];
 
 export type BalanceRow = { key: string } & (
   | { type: 'heading'; title: string; trailing?: string }
   | { type: 'lookAlikes'; pair: LookAlikes }
-  | { type: 'net'; balance: Balance; reach: number; position: SegmentPosition }
+  | { type: 'net'; balance: Balance; reach: number; longestNet: number; position: SegmentPosition }
   | { type: 'settled' }
   | { type: 'suggestion'; suggestion: Suggestion; position: SegmentPosition }
   | { type: 'payment'; payment: Payment; position: SegmentPosition }
@@ -39,6 +40,7 @@ export function balanceRows(books: Books, userId: string): BalanceRow[] {
   const { currency } = books.trip;
   const balances = balancesOf(books);
   const widest = Math.max(...balances.map(({ net }) => Math.abs(Number(net)))) || 1;
+  const longestNet = Math.max(...balances.map(({ net }) => signedFigure(net, currency).length));
   const isMine = ({ from, to }: Suggestion) => Number(from === userId || to === userId);
   const suggestions = suggestedPayments(balances, currency).sort((a, b) => isMine(b) - isMine(a));
   const payments = books.payments.filter(({ deleted }) => !deleted).sort(newestEntryFirst);
@@ -51,6 +53,7 @@ export function balanceRows(books: Books, userId: string): BalanceRow[] {
       key: `net ${balance.personId}`,
       balance,
       reach: Number(balance.net) / widest,
+      longestNet,
       position,
     })),
     suggestions.length > 0

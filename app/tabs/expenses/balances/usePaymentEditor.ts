@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { checkParties, needsRate, paymentSchema, readAmount, seenLookAlikes } from '@wayhuddle/domain';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useLeaveGuard } from '../../../components/hooks/useLeaveGuard';
@@ -31,6 +32,8 @@ export function usePaymentEditor(params: EditorParams<'payments'>) {
   const books = useBooks(params.tripId);
   const { trip } = books;
   const people = usePeopleOf(trip, books.guests);
+  // What arrives while the editor covers Balances has not been seen, and may be this very payment.
+  const [seenBooks] = useState(books);
   const userId = useUserId();
 
   const start = {
@@ -57,11 +60,22 @@ export function usePaymentEditor(params: EditorParams<'payments'>) {
   const submit = form.handleSubmit(async (fields) => {
     await record.save({
       ...fields,
-      distinctFrom: record.opened?.distinctFrom ?? seenLookAlikes(fields, books),
+      distinctFrom: record.opened?.distinctFrom ?? seenLookAlikes(fields, seenBooks),
     });
     leave();
   });
 
+  const suggested = wasRefused ? undefined : params.draft;
+  const recordedMeanwhile =
+    suggested &&
+    books.payments.find(
+      (payment) =>
+        payment.fromId === suggested.fromId &&
+        payment.toId === suggested.toId &&
+        payment.createdBy !== userId &&
+        !payment.deleted &&
+        !seenBooks.payments.some(({ id }) => id === payment.id),
+    );
   // Those who have left can still pay and be paid.
   const known = [...Object.keys(trip.people), start.fromId, start.toId];
   return {
@@ -70,7 +84,8 @@ export function usePaymentEditor(params: EditorParams<'payments'>) {
     people,
     known,
     unconverted,
-    suggested: wasRefused ? undefined : params.draft,
+    suggested,
+    recordedMeanwhile,
     submit,
     leave,
   };

@@ -6,9 +6,9 @@ import {
   readRate,
   usedCurrencies,
 } from '@wayhuddle/domain';
-import { useMemo } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import { ControlledInput } from '../../../components/inputs/ControlledInput';
 import { Text } from '../../../components/Text';
 import { useProfile } from '../../../data/profile';
@@ -19,11 +19,14 @@ import { money } from '../wording';
 import type { ExpenseEditing } from './useExpenseEditor';
 
 export function MoneyInputs({ editing, onDone }: { editing: ExpenseEditing; onDone: () => void }) {
-  const { control, record, setCurrency, recheck } = editing;
+  const { control, getValues, record, setCurrency, recheck } = editing;
   const { trip, expenses } = editing.books;
   const [currency, rateCurrency] = useWatch({ control, name: ['currency', 'rateCurrency'] });
+  // As it was on opening: a change meanwhile must not hide a rate that the form still requires.
+  const [tripCurrency] = useState(trip.currency);
   const homeCurrency = useProfile()?.homeCurrency;
   const used = useMemo(() => usedCurrencies(expenses), [expenses]);
+  const rate = useRef<TextInput>(null);
   return (
     <>
       <View style={styles.pair}>
@@ -35,7 +38,8 @@ export function MoneyInputs({ editing, onDone }: { editing: ExpenseEditing; onDo
           inputMode="decimal"
           autoFocus={!record.opened}
           onChangeText={recheck}
-          onSubmitEditing={onDone}
+          enterKeyHint="next"
+          onSubmitEditing={() => (getValues('rateToTrip') ? onDone() : rate.current?.focus())}
           submitBehavior="submit"
           style={styles.amount}
         />
@@ -48,15 +52,17 @@ export function MoneyInputs({ editing, onDone }: { editing: ExpenseEditing; onDo
           style={styles.currency}
         />
       </View>
-      {currency !== rateCurrency && currency !== trip.currency && (
+      {currency !== rateCurrency && currency !== tripCurrency && (
         <ControlledInput
           control={control}
+          ref={rate}
           name="rateToTrip"
           label="Exchange rate"
           prefix={`1 ${currency} =`}
           suffix={rateCurrency}
           inputMode="decimal"
           onChangeText={recheck}
+          enterKeyHint="next"
           onSubmitEditing={onDone}
           submitBehavior="submit"
         />
@@ -80,6 +86,8 @@ function Understood({ editing: { control, books } }: { editing: ExpenseEditing }
   const amount = readAmount(amountText, currency, deviceLocale.tag);
   const rate = readRate(rateText, deviceLocale.tag);
 
+  const isLastUsed = rate.ok && rate.value === lastUsed;
+
   function sum() {
     if (!amount.ok) return '';
     const typed = money(amount.value, currency);
@@ -89,14 +97,14 @@ function Understood({ editing: { control, books } }: { editing: ExpenseEditing }
       const converted = convertedAmount(priced, { currency: step, formerRates: trip.formerRates });
       return converted ? money(converted, step) : [];
     });
-    const atRate = currency === rateCurrency ? '' : ` at ${printRate(rate.value, deviceLocale.tag)}`;
+    const atRate = isLastUsed ? '' : ` at ${printRate(rate.value, deviceLocale.tag)}`;
     return [typed + atRate, ...steps].join(' = ');
   }
 
   function source() {
     if (currency === trip.currency) return 'Trip currency, so the rate is 1';
     if (rateCurrency !== trip.currency) return `By the trip’s rate from ${rateCurrency}`;
-    return rate.ok && rate.value === lastUsed ? 'Last rate used on this trip' : '';
+    return isLastUsed ? 'Last rate used on this trip' : '';
   }
 
   return (

@@ -13,10 +13,14 @@ import type { Person } from '../../../data/people';
 import { countOf } from '../../../locale/words';
 import { rootNavigation } from '../../../navigation/rootNavigation';
 import { space, THUMB_SIZE } from '../../../theme/metrics';
+import { titleSizes } from '../../../theme/typography';
 import { Standing } from '../Standing';
+import { useShareOfCard } from '../useShareOfCard';
 import { figure } from '../wording';
 import { CategoryBreakdown } from './CategoryBreakdown';
 import type { LedgerFilter } from './useLedger';
+
+const totalSizes = ['display', 'title'] as const;
 
 interface Props {
   books: TripBooks;
@@ -29,6 +33,9 @@ interface Props {
 export function TotalCard({ books, me, summary, filter, onFilter }: Props) {
   const { id: tripId, currency } = books.trip;
   const { net } = useMemo(() => balanceOf(me.id, books), [me.id, books]);
+  const total = figure(summary.total, currency);
+  const shareOfCard = useShareOfCard();
+  const size = totalSizes.find((each) => shareOfCard(total.length, titleSizes[each].fontSize) <= 1);
   const leftOut = summary.leftOut.length;
   return (
     <Card divided>
@@ -36,8 +43,8 @@ export function TotalCard({ books, me, summary, filter, onFilter }: Props) {
         <Text variant="small" tone="muted">
           Trip total
         </Text>
-        <Text testID="trip-total" variant="display" style={styles.total}>
-          {figure(summary.total, currency)}
+        <Text testID="trip-total" variant={size ?? 'heading'} style={styles.total}>
+          {total}
           <Text variant="heading" tone="muted">{` ${currency}`}</Text>
         </Text>
         <CategoryBreakdown
