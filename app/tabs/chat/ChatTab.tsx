@@ -18,7 +18,8 @@ import { SearchSheet } from './sheets/SearchSheet';
 export function ChatTab({ tripId, isActive }: TabProps) {
   const userId = useUserId();
   const people = usePeopleOf(useTrip(tripId));
-  const isUnfetched = useViewOf('messages', tripId, ({ state }) => state === 'unfetched');
+  // A chat's first messages open it anew, at the first unread one.
+  const stage = useViewOf('messages', tripId, ({ state, records }) => `${state} ${records.length > 0}`);
   const bottomInset = useBottomInset();
   const input = useRef<TextInput>(null);
   const [visit, setVisit] = useState({ number: 0, destination: 'unread' as Destination });
@@ -61,7 +62,7 @@ export function ChatTab({ tripId, isActive }: TabProps) {
         >
           {/* A jump draws a fresh list around its destination, and so costs the same however far it goes. */}
           <Conversation
-            key={`${visit.number} ${isUnfetched}`}
+            key={`${visit.number} ${stage}`}
             destination={visit.destination}
             isActive={isActive}
           />

@@ -38,7 +38,7 @@ export function planActions(tripId: string, message: Message, leaders: string[])
 
 function describe(plan: PlanRecord): [PlanCollection, label: string] {
   if ('startTime' in plan)
-    return ['stops', `In the itinerary · ${dayLabel(plan.date)}, ${clockLabel(plan.startTime)}`];
+    return ['stops', `Planned · ${dayLabel(plan.date)}, ${clockLabel(plan.startTime)}`];
   if ('amount' in plan) return ['expenses', 'In expenses'];
   return ['checklist', 'On the checklist'];
 }

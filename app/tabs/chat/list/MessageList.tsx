@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { Text } from '../../../components/Text';
@@ -16,7 +16,9 @@ import { useChatRows } from './useChatRows';
 import { END_PADDING, useFollowEnd } from './useFollowEnd';
 import { useIsWatched } from './useIsWatched';
 import { useReadTracking } from './useReadTracking';
+import { useRestNearTop } from './useRestNearTop';
 
+const HIGHLIGHT_MS = 2500;
 const FROM_BOTTOM = { startRenderingFromBottom: true };
 const keyOf = ({ message }: ChatRow) => message.id;
 const typeOf = ({ message }: ChatRow) => (message.poll ? 'poll' : 'text');
@@ -40,14 +42,21 @@ export function MessageList({ destination, isActive }: { destination: Destinatio
     opensAtEnd: !start,
     hasNewer,
     firstUnreadIndex: indexOf(firstUnread?.id),
-    onOverflow: () => setDividerId(firstUnread?.id),
+    onOverflow: () => firstUnread?.id === start?.id || goTo('unread'),
   });
+  const watchTop = useRestNearTop(showOlder);
   useReadTracking(tripId, list, isWatched);
   useChatRequest('showEnd', tripId, () => end.isAtEnd || goTo('end'));
 
+  const [litId, setLitId] = useState(sought?.id);
+  useEffect(() => {
+    const timer = setTimeout(() => setLitId(undefined), HIGHLIGHT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const draw = useCallback(
-    ({ item }: { item: ChatRow }) => <MessageRow {...item} isSought={item.message.id === sought?.id} />,
-    [sought],
+    ({ item }: { item: ChatRow }) => <MessageRow {...item} isSought={item.message.id === litId} />,
+    [litId],
   );
 
   if (rows.length === 0 && !awaitsOlder) {
@@ -71,18 +80,20 @@ export function MessageList({ destination, isActive }: { destination: Destinatio
         drawDistance={250}
         initialScrollIndex={startIndex < 0 ? undefined : startIndex}
         maintainVisibleContentPosition={FROM_BOTTOM}
-        onStartReached={showOlder}
-        onStartReachedThreshold={1}
         onEndReached={showNewer}
         onEndReachedThreshold={1}
-        onScroll={({ nativeEvent }) => end.onScroll(nativeEvent)}
+        onScroll={({ nativeEvent }) => {
+          end.onScroll(nativeEvent);
+          watchTop(nativeEvent);
+        }}
         onCommitLayoutEffect={end.onLayout}
         // A browser takes any scrolling for a drag, even that of an arriving message.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={<View style={styles.header}>{awaitsOlder && <OlderNotice />}</View>}
         contentContainerStyle={styles.content}
       />
-      {!end.isAtEnd && <CatchUpButtons />}
+      {end.isAtEnd === false && <CatchUpButtons />}
     </>
   );
 }

@@ -8,7 +8,7 @@ import { useBlocked } from '../../../data/unread';
 import { useView } from '../../../data/views';
 import { chatRows, wasNeverSeen } from './chatRows';
 
-export const FIRST_PAGE = 40;
+export const FIRST_PAGE = 60;
 const LATER_PAGES = 100;
 
 /** The rows around a message, or at the chat's end. They grow a page at a time in either direction. */
@@ -44,12 +44,12 @@ export function useChatRows(tripId: string, start: Message | undefined, firstUnr
     [messages, firstUnreadId, undelivered, marks, plans],
   );
 
-  const showOlder = useCallback(() => {
+  function showOlder() {
     if (!lacksOlder) setStretch((now) => ({ ...now, before: now.before + LATER_PAGES }));
-  }, [lacksOlder]);
-  const showNewer = useCallback(() => {
+  }
+  function showNewer() {
     if (hasNewer) setStretch((now) => ({ ...now, after: now.after + LATER_PAGES }));
-  }, [hasNewer]);
+  }
 
   return { rows, hasNewer, awaitsOlder, showOlder, showNewer };
 }

@@ -18,13 +18,14 @@ interface Options {
 
 /**
  * Keeps a list that is at its end there, as messages arrive or the keyboard opens. FlashList can do that too, but
- * would rush past unread messages: this stops with the first of them at the top.
+ * would rush past unread messages: this stops before the first of them would leave the screen.
  */
 export function useFollowEnd(
   list: RefObject<FlashListRef<ChatRow> | null>,
   { opensAtEnd, hasNewer, firstUnreadIndex, onOverflow }: Options,
 ) {
-  const [isAtEnd, setAtEnd] = useState(opensAtEnd);
+  // Null until it is known whether the place where the list opens is near its end.
+  const [isAtEnd, setAtEnd] = useState<boolean | null>(opensAtEnd || null);
   const last = useRef({ isAtEnd, offset: 0, end: 0, frame: 0 });
 
   function setFollowing(follows: boolean) {
@@ -36,7 +37,7 @@ export function useFollowEnd(
     // A browser reports a covered screen as having no size.
     if (layoutMeasurement.height === 0) return;
     if (contentSize.height - layoutMeasurement.height - contentOffset.y < NEAR_END) setFollowing(!hasNewer);
-    else if (contentOffset.y < last.current.offset) setFollowing(false);
+    else if (contentOffset.y < last.current.offset || last.current.isAtEnd === null) setFollowing(false);
     last.current.offset = contentOffset.y;
   }
 
@@ -52,8 +53,7 @@ export function useFollowEnd(
 
     const firstUnread = top + (rows.getLayout(firstUnreadIndex)?.y ?? Infinity);
     const overflows = firstUnread >= last.current.offset && firstUnread < end - NEAR_END;
-    rows.scrollToOffset({ offset: overflows ? firstUnread : end, animated: false });
-    if (!overflows) return;
+    if (!overflows) return rows.scrollToOffset({ offset: end, animated: false });
     setFollowing(false);
     onOverflow();
   }

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Pin from 'lucide-react-native/icons/pin';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { lightHaptic } from '../../../components/haptics';
 import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
@@ -47,7 +47,7 @@ export function Bubble({ message, startsRun, endsRun, delivery, marks }: ChatRow
       aria-label={`Message from ${isMe ? 'you' : name}`}
       // A screen reader goes through its parts, and finds the menu among the text's actions.
       accessible={false}
-      onPress={openMenu}
+      onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : openMenu())}
       onLongPress={openMenu}
       style={[shape, isInverted ? styles.inverted : styles.plain, poll && styles.wide]}
     >

@@ -53,7 +53,7 @@ export const MessageRow = memo(function MessageRow({ isSought, ...row }: Props) 
 const useStyles = themedStyles((palette) => ({
   row: { paddingHorizontal: space.lg, paddingVertical: 2 },
   apart: { marginTop: space.xs },
-  sought: { paddingVertical: space.sm, backgroundColor: palette.warningFill },
+  sought: { backgroundColor: palette.warningFill },
   line: { flexDirection: 'row' },
   extras: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   mine: { justifyContent: 'flex-end', paddingLeft: '16%' },

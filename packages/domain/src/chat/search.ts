@@ -1,7 +1,7 @@
 import type { Message } from '../records/owned';
 import { foldForSearch } from '../text';
 
-const LEAD_IN = 30;
+const LEAD_IN = 20;
 
 /** All that a message says: a poll's options too. */
 export const wordingOf = ({ text, poll }: Message): string =>
