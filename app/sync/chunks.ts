@@ -3,7 +3,8 @@ import { z } from 'zod';
 import type { HistoryCursor } from './ports';
 import { readStored } from './stored';
 
-const CHUNK_BYTES = 28_000;
+/** With the longest message, stored in the outbox and again in a chunk that it splits, one change writes under 40 KB. */
+const CHUNK_BYTES = 26_000;
 const BYTES_AFTER_SPLIT = CHUNK_BYTES * 0.75;
 
 /** A record's unchanging place in its collection. Messages sort as the server pages them. */

@@ -84,9 +84,10 @@ export class Outbox {
     });
   }
 
-  /** Resolves with those that were still waiting. */
-  drop(unwanted: (entry: Entry) => boolean): Promise<Entry[]> {
+  /** Resolves with those that were still waiting. `tell` runs when no more can join them, before they go. */
+  drop(unwanted: (entry: Entry) => boolean, tell?: () => void): Promise<Entry[]> {
     return this.inTurn(async () => {
+      tell?.();
       const dropped = this.entries.filter(unwanted);
       await this.vault.remove(dropped.map(({ key }) => key));
       this.swap(dropped, []);

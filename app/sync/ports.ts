@@ -43,22 +43,22 @@ export interface HistoryPage extends Snapshot {
 }
 
 /** The rules said no to the signed-in user. */
-export class Denied extends Error {}
+export type Denied = 'denied';
 
 /** The server. Nothing here queues or retries: a request lands, or rejects and may still have landed. */
 export interface Remote {
   /** Rejects with a `Refusal` for a deliberate no. */
   call<Name extends CallName>(name: Name, input: CallInput<Name>): Promise<CallReply<Name>>;
   /** Creates all the messages or none. One that exists already denies the batch. */
-  createMessages(tripId: string, messages: Message[]): Promise<void>;
+  createMessages(tripId: string, messages: Message[]): Promise<void | Denied>;
   /** Those of the records that exist. */
-  read(scope: Scope, ids: string[]): Promise<AnyRecord[]>;
+  read(scope: Scope, ids: string[]): Promise<AnyRecord[] | Denied>;
   /** Reads a record and writes what `change` makes of it, in one transaction, unless that is the same object. */
   update(
     scope: Scope,
     id: string,
     change: (current: AnyRecord | undefined) => AnyRecord | undefined,
-  ): Promise<AnyRecord | undefined>;
+  ): Promise<AnyRecord | undefined | Denied>;
   olderMessages(tripId: string, before: HistoryCursor | null, count: number): Promise<HistoryPage>;
   /** Reports server snapshots only: what changed after `since`, or the whole collection when that is null. */
   listen(

@@ -1,4 +1,4 @@
-import { type AnyRecord, type Collection, type RecordOf, tripCollections } from '@wayhuddle/domain';
+import { type AnyRecord, type Collection, isShared, type RecordOf, tripCollections } from '@wayhuddle/domain';
 import pLimit from 'p-limit';
 import { LocalCopy } from './localCopy';
 import type { Notice } from './notices';
@@ -21,6 +21,10 @@ interface ReplicaEvents extends ShelfEvents {
   outboxChanged(): void;
   notice(notice: Notice): void;
 }
+
+/** Whether an entry can be sent again after later ones. Any other write could undo them. */
+const isRepeatable = (entry: Entry) =>
+  isShared(entry.collection) || entry.collection === 'messages' || createsTrip(entry);
 
 /** This device's data: the confirmed copy and the outbox, and what the server's answers do to them. */
 export class Replica {
@@ -64,7 +68,7 @@ export class Replica {
   view<C extends Collection>(scope: Scope<C>): View<C> {
     const view = this.views.get(pathOf(scope)) ?? this.buildView(scope);
     this.views.set(pathOf(scope), view);
-    return view as View<C>;
+    return view;
   }
 
   find<C extends Collection>(scope: Scope<C>, recordId: string): RecordOf<C> | undefined {
@@ -97,7 +101,7 @@ export class Replica {
   async settle(outcomes: Outcome[]): Promise<void> {
     const current = outcomes
       .filter(({ entry }) => this.outbox.entries.includes(entry))
-      .map((outcome) => (this.wouldOvertake(outcome.entry) ? { ...outcome, record: undefined } : outcome));
+      .map((outcome) => (this.isEarly(outcome.entry) ? { ...outcome, record: undefined } : outcome));
     for (const scope of new Map(current.map(({ entry }) => [entry.collection, entry])).values()) {
       if (createsTrip(scope)) await this.markEmpty(scope.tripId);
       const inScope = current.filter(({ entry }) => entry.collection === scope.collection);
@@ -114,20 +118,21 @@ export class Replica {
 
   /** Clears a trip that the user was shut out of, and says so. */
   loseTrip(tripId: string): Promise<void> {
-    return this.oneErasure(async () => {
+    return this.forgetTrip(tripId, () => {
       const trip = this.find(tripsScope, tripId);
       const entries = this.waiting().filter((entry) => entry.tripId === tripId);
       if (trip || entries.length > 0) this.events.notice({ type: 'trip-lost', tripId, trip, entries });
-      await this.forgetTrip(tripId);
     });
   }
 
-  async forgetTrip(tripId: string): Promise<void> {
-    await this.outbox.drop((entry) => entry.tripId === tripId);
-    await this.local.eraseTrip(tripId);
-    // A snapshot on its way may still list the trip, or the trip may have been joined again.
-    this.events.outdated(tripsScope);
-    this.touch(tripCollections.map((collection) => ({ collection, tripId })));
+  forgetTrip(tripId: string, tell?: () => void): Promise<void> {
+    return this.oneErasure(async () => {
+      await this.outbox.drop((entry) => entry.tripId === tripId, tell);
+      await this.local.eraseTrip(tripId);
+      // A snapshot on its way may still list the trip, or the trip may have been joined again.
+      this.events.outdated(tripsScope);
+      this.touch(tripCollections.map((collection) => ({ collection, tripId })));
+    });
   }
 
   private async rollBack(outcomes: Outcome[]): Promise<void> {
@@ -148,10 +153,14 @@ export class Replica {
     await this.outbox.drop((entry) => doomed.has(entry));
   }
 
-  /** Confirmed messages show before waiting ones, so one that was read back waits for the echo of those before it. */
-  private wouldOvertake(entry: Entry): boolean {
+  /**
+   * A message that was read back is left to its echo if it would show above an earlier one that still awaits its own,
+   * or be stored in a chat that its first page is about to replace.
+   */
+  private isEarly(entry: Entry): boolean {
     if (entry.collection !== 'messages' || !entry.initial) return false;
-    return this.entriesIn(entry).some((other) => other.sequence < entry.sequence && this.landed.has(other));
+    const isAhead = (other: Entry) => other.sequence < entry.sequence && this.landed.has(other);
+    return this.local.shelf(entry).cursor === null || this.entriesIn(entry).some(isAhead);
   }
 
   /** An entry whose record could not be stored stays, so that a restart still shows the change. */
@@ -161,7 +170,7 @@ export class Replica {
       this.landed.add(entry);
       this.confirmed.add(entry);
     }
-    const unstored = entries.filter((entry) => !this.local.shelf(entry).isWritable);
+    const unstored = entries.filter((entry) => isRepeatable(entry) && !this.local.shelf(entry).isWritable);
     await this.outbox.drop((entry) => entries.includes(entry) && !unstored.includes(entry));
     if (unstored.length > 0) this.outboxChanged(unstored);
   }

@@ -1,5 +1,6 @@
 import {
   type AnyRecord,
+  changesBetween,
   isShared,
   maxCount,
   type Message,
@@ -10,7 +11,7 @@ import {
 import type { ServerClock } from './clock';
 import { createsTrip, type Entry } from './outbox';
 import { applyEntry } from './overlay';
-import { Denied, profileScope, type Remote, tripsScope } from './ports';
+import { profileScope, type Remote, tripsScope } from './ports';
 
 /** With neither record nor refusal, the entry landed and its record will come from the listener. */
 export interface Outcome {
@@ -29,19 +30,10 @@ type Batch = [Entry, ...Entry[]];
 
 /** Whether the user has lost the trip: removed from it, or it was deleted. */
 export async function isShutOut({ remote, userId }: Omit<Sender, 'clock'>, tripId: string): Promise<boolean> {
-  if ((await unlessDenied(remote.read(tripsScope, [tripId]))) !== 'denied') return false;
+  if ((await remote.read(tripsScope, [tripId])) !== 'denied') return false;
   // A server that denies even one's own profile is out of order, which must not cost anyone their outbox.
-  await remote.read(profileScope, [userId]);
+  if ((await remote.read(profileScope, [userId])) === 'denied') throw new Error('Everything is denied');
   return true;
-}
-
-async function unlessDenied<Result>(request: Promise<Result>): Promise<Result | 'denied'> {
-  try {
-    return await request;
-  } catch (error) {
-    if (error instanceof Denied) return 'denied';
-    throw error;
-  }
 }
 
 function whyDenied({ collection, changes }: Entry): string {
@@ -50,11 +42,14 @@ function whyDenied({ collection, changes }: Entry): string {
   return 'The server did not accept it';
 }
 
-async function refused(sender: Sender, entry: Entry): Promise<Outcome[]> {
-  if (entry.tripId && (await isShutOut(sender, entry.tripId))) {
+const isEmpty = (changes: object) => Object.keys(changes).length === 0;
+
+const refused = (entry: Entry): Outcome[] => [{ entry, refusal: whyDenied(entry) }];
+
+async function unreadable(sender: Sender, { tripId }: Entry): Promise<never> {
+  if (tripId && (await isShutOut(sender, tripId)))
     throw new Refusal('not-member', 'You are no longer in this trip');
-  }
-  return [{ entry, refusal: whyDenied(entry) }];
+  throw new Error('A read was denied to a member');
 }
 
 const wellFormed = ({ collection }: Entry, record: unknown) =>
@@ -89,43 +84,44 @@ async function sendMessages(sender: Sender, entries: Batch): Promise<Outcome[]> 
   const { remote, userId } = sender;
   const [first] = entries;
   const messages = entries.map((entry) => ({ ...(applyEntry(undefined, entry, userId) as Message), rev: 1 }));
-  if ((await unlessDenied(remote.createMessages(first.tripId, messages))) !== 'denied') {
+  if ((await remote.createMessages(first.tripId, messages)) !== 'denied') {
     return entries.map((entry) => ({ entry }));
   }
 
   // One message that landed on an earlier try denies its whole batch.
   const ids = messages.map(({ id }) => id);
-  const present = await unlessDenied(remote.read(first, ids));
-  if (present === 'denied') return refused(sender, first);
+  const present = await remote.read(first, ids);
+  if (present === 'denied') return unreadable(sender, first);
   const landed = entries
     .map((entry) => ({ entry, record: present.find(({ id }) => id === entry.recordId) }))
     .filter(({ record }) => record);
   if (landed.length > 0) return landed;
-  return entries.length > 1 ? sendMessages(sender, [first]) : refused(sender, first);
+  return entries.length > 1 ? sendMessages(sender, [first]) : refused(first);
 }
 
 async function sendUpdate(sender: Sender, entry: Entry): Promise<Outcome[]> {
   const { remote, userId, clock } = sender;
   let revRead: number | undefined;
-  const record = await unlessDenied(
-    remote.update(entry, entry.recordId, (current) => {
-      revRead = current?.rev;
-      const merged = applyEntry(current, entry, userId, clock.now());
-      return merged && merged !== current ? { ...merged, rev: merged.rev + 1 } : current;
-    }),
-  );
+  const record = await remote.update(entry, entry.recordId, (current) => {
+    revRead = current?.rev;
+    // It landed on an earlier try. Merged again after the clock was corrected, it could take a later time.
+    if (current && isEmpty(changesBetween(entry.collection, current, entry.changes))) return current;
+    const merged = applyEntry(current, entry, userId, clock.now());
+    return merged && merged !== current ? { ...merged, rev: merged.rev + 1 } : current;
+  });
   if (record && record !== 'denied') {
     const lacksServerTime = entry.collection === 'messages' && revRead === undefined;
     return [lacksServerTime ? { entry } : { entry, record }];
   }
 
   // The rules also deny a write that merely lost a race, since its `rev` is then stale.
-  const present = await unlessDenied(remote.read(entry, [entry.recordId]));
-  return present !== 'denied' && present[0]?.rev !== revRead ? [] : refused(sender, entry);
+  const present = await remote.read(entry, [entry.recordId]);
+  if (present === 'denied') return unreadable(sender, entry);
+  return present[0]?.rev === revRead ? refused(entry) : [];
 }
 
 const isNewMessage = ({ collection, initial, changes }: Entry) =>
-  collection === 'messages' && initial !== null && Object.keys(changes).length === 0;
+  collection === 'messages' && initial !== null && isEmpty(changes);
 
 function leadingRun([first, ...rest]: Batch, limit: number, belongs: (entry: Entry) => boolean): Batch {
   const end = rest.findIndex((entry) => !belongs(entry));

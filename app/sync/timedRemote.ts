@@ -17,7 +17,12 @@ export const timedRemote = (remote: Remote, clock: ServerClock): Remote => ({
   },
   createMessages: (...request) => pTimeout(remote.createMessages(...request), WRITE),
   read: (...request) => pTimeout(remote.read(...request), WRITE),
-  update: (...request) => pTimeout(remote.update(...request), WRITE),
+  update(scope, id, change) {
+    // A transaction whose read comes back after the time-out must not write over what was sent since.
+    let isGivenUp = false;
+    const request = remote.update(scope, id, (current) => (isGivenUp ? current : change(current)));
+    return pTimeout(request, WRITE).finally(() => (isGivenUp = true));
+  },
   olderMessages: (...request) => pTimeout(remote.olderMessages(...request), SLOW),
   listen: (...request) => remote.listen(...request),
   reconnect: () => remote.reconnect(),

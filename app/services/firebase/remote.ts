@@ -17,7 +17,7 @@ import {
   type Transaction,
   where,
 } from 'firebase/firestore';
-import { chatScope, Denied, type Remote, type Scope } from '../../sync/ports';
+import type { Denied, Remote, Scope } from '../../sync/ports';
 import { callOn } from './calls';
 import type { FirebaseClients } from './clients';
 import { fieldsToWrite, plainFields, readDocuments, toTimestamp } from './documents';
@@ -38,17 +38,19 @@ export function firebaseRemote(
   async function asUser<Result>(request: () => Promise<Result>): Promise<Result> {
     await auth.authStateReady();
     if (!isSignedIn()) throw new Error('Not signed in');
-    try {
-      return await request();
-    } catch (error) {
-      const isDenial = error instanceof FirebaseError && error.code === 'permission-denied' && isSignedIn();
-      throw isDenial ? new Denied() : error;
-    }
+    return request();
+  }
+
+  function asDenial(error: unknown): Denied {
+    if (error instanceof FirebaseError && error.code === 'permission-denied' && isSignedIn()) return 'denied';
+    throw error;
   }
 
   // Unlike `setDoc`, a transaction fails at once when offline and leaves nothing queued inside the SDK.
   const transact = <Result>(work: (transaction: Transaction) => Result | Promise<Result>) =>
-    asUser(() => runTransaction(firestore, async (transaction) => work(transaction), { maxAttempts: 1 }));
+    asUser(() =>
+      runTransaction(firestore, async (transaction) => work(transaction), { maxAttempts: 1 }),
+    ).catch(asDenial);
 
   function listened(scope: Scope, since: number | null) {
     if (scope.collection === 'trips')
@@ -65,7 +67,7 @@ export function firebaseRemote(
       transact((transaction) => {
         for (const message of messages) {
           transaction.set(
-            doc(collectionOf(chatScope(tripId)), message.id),
+            doc(collectionOf({ collection: 'messages', tripId }), message.id),
             fieldsToWrite('messages', message),
           );
         }
@@ -90,7 +92,7 @@ export function firebaseRemote(
       }),
 
     async olderMessages(tripId, before, count) {
-      const scope = chatScope(tripId);
+      const scope: Scope = { collection: 'messages', tripId };
       const newestFirst = query(
         collectionOf(scope),
         orderBy('sentAt', 'desc'),
