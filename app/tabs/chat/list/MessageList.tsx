@@ -1,17 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
-import { Text } from '../../../components/Text';
-import { useIsOnline } from '../../../data/stores';
 import { useFirstUnread } from '../../../data/unread';
-import { space } from '../../../theme/metrics';
 import { type Destination, useChat } from '../ChatContext';
 import { useChatRequest } from '../chatRequests';
 import { MessageRow } from '../message/MessageRow';
 import { CatchUpButtons } from './CatchUpButtons';
 import type { ChatRow } from './chatRows';
+import { OlderNotice } from './OlderNotice';
 import { useChatRows } from './useChatRows';
 import { END_PADDING, useFollowEnd } from './useFollowEnd';
 import { useIsWatched } from './useIsWatched';
@@ -90,24 +88,12 @@ export function MessageList({ destination, isActive }: { destination: Destinatio
         // A browser takes any scrolling for a drag, even that of an arriving message.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={<View style={styles.header}>{awaitsOlder && <OlderNotice />}</View>}
         contentContainerStyle={styles.content}
       />
+      {awaitsOlder && (!end.isAtEnd || rows.length === 0) && <OlderNotice />}
       {end.isAtEnd === false && <CatchUpButtons />}
     </>
   );
 }
 
-function OlderNotice() {
-  return (
-    <Text variant="caption" tone="muted" align="center" numberOfLines={1}>
-      {useIsOnline() ? 'Loading older messages…' : 'Older messages need a connection'}
-    </Text>
-  );
-}
-
-const styles = StyleSheet.create({
-  // As tall without its notice, so that the rows below never shift.
-  header: { height: space.xxl, justifyContent: 'flex-end' },
-  content: { paddingBottom: END_PADDING },
-});
+const styles = StyleSheet.create({ content: { paddingBottom: END_PADDING } });

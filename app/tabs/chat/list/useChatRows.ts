@@ -39,9 +39,10 @@ export function useChatRows(tripId: string, start: Message | undefined, firstUnr
     [stretch, isShown],
   );
   const awaitsOlder = useOlderMessages(tripId, fillsStretch);
+  // A full page's first message only tells the second what it follows, so that the top row keeps its look later.
   const rows = useMemo(
-    () => chatRows(messages, { firstUnreadId, undelivered, marks, plans }),
-    [messages, firstUnreadId, undelivered, marks, plans],
+    () => chatRows(messages, { firstUnreadId, undelivered, marks, plans }).slice(lacksOlder ? 0 : 1),
+    [messages, lacksOlder, firstUnreadId, undelivered, marks, plans],
   );
 
   function showOlder() {

@@ -44,14 +44,16 @@ export function useFollowEnd(
   function follow() {
     const rows = list.current;
     if (!rows) return;
-    const top = rows.getFirstItemOffset();
-    const end = top + rows.getChildContainerDimensions().height + END_PADDING - rows.getWindowSize().height;
+    const end = rows.getChildContainerDimensions().height + END_PADDING - rows.getWindowSize().height;
     const hasMoved = end !== last.current.end;
     last.current.end = end;
     if (end <= 0) return setFollowing(true);
+    // A list that opens at its very top reports no scrolling.
+    if (last.current.isAtEnd === null && rows.getAbsoluteLastScrollOffset() === 0)
+      setFollowing(end < NEAR_END);
     if (!hasMoved || !last.current.isAtEnd) return;
 
-    const firstUnread = top + (rows.getLayout(firstUnreadIndex)?.y ?? Infinity);
+    const firstUnread = rows.getLayout(firstUnreadIndex)?.y ?? Infinity;
     const overflows = firstUnread >= last.current.offset && firstUnread < end - NEAR_END;
     if (!overflows) return rows.scrollToOffset({ offset: end, animated: false });
     setFollowing(false);

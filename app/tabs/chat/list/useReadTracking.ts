@@ -8,7 +8,7 @@ const LOOK_EVERY_MS = 250;
 const UNREAD_FOOT = 28;
 
 function lowestRowInView(list: FlashListRef<ChatRow>): ChatRow | undefined {
-  const bottom = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset() + list.getWindowSize().height;
+  const bottom = list.getAbsoluteLastScrollOffset() + list.getWindowSize().height;
   const { endIndex } = list.computeVisibleIndices();
   const layout = list.getLayout(endIndex);
   return (
