@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import {
+  choosePerson,
   expectBalances,
   expenseRow,
   fillExpense,
@@ -26,6 +27,10 @@ test('a guest pays and owes, until a member takes their place', { tag }, async (
   await jonas.field('Name').fill(' mina ');
   await jonas.button('Save').tap();
   await expect(jonas.text(/^Someone on this trip has that name/)).toBeVisible();
+  await jonas.field('Name').fill('Jo');
+  await jonas.button('Save').tap();
+  await jonas.page.getByTestId('guest').tap();
+  await jonas.button('Rename').tap();
   await jonas.field('Name').fill('Joe');
   await jonas.button('Save').tap();
   await expect(jonas.page.getByTestId('guest')).toContainText('Joe');
@@ -68,6 +73,31 @@ test('a guest pays and owes, until a member takes their place', { tag }, async (
   await expect(lines.filter({ hasText: 'Dinner' })).toContainText('paid 50.00 · share 25.00+25.00');
   await expect(lines.filter({ hasText: 'Flat' })).toContainText('share 45.00−45.00');
   await expectAccessible(jonas.page);
+  await jonas.button('Back').tap();
+
+  await test.step('a payment that was not suggested can be recorded and changed', async () => {
+    await jonas.button('Record a payment').tap();
+    await jonas.button('Save').tap();
+    const errors = jonas.page.getByRole('alert');
+    await expect(errors).toHaveText(['Enter an amount', 'Choose a person']);
+    await jonas.field('Amount').fill('5');
+    await choosePerson(jonas, 'Paid to', 'Jonas');
+    await expect(errors).toHaveText(['Choose two different people']);
+    await choosePerson(jonas, 'Paid by', 'Mina');
+    await expect(errors).toBeHidden();
+    await saveEditor(jonas);
+    await jonas.page.getByTestId('payment').tap();
+    await jonas.field('Amount').fill('7,50');
+    await saveEditor(jonas);
+    await expectBalances(jonas, { Mina: '+27.50', Jonas: '−27.50' });
+    await jonas.button('Back').tap();
+  });
+
+  await fromTripMenu(jonas, 'Members');
+  await jonas.page.getByTestId('guest').tap();
+  await jonas.button('Make a guest again').tap();
+  await jonas.button('Back').tap();
+  await expect(expenseRow(jonas, 'Dinner')).toContainText('Joe paid');
 });
 
 test(

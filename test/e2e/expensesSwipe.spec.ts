@@ -144,6 +144,9 @@ test(
     await expect(tripTotal(mina)).toHaveText('10,000 KRW');
 
     await mina.goOffline();
+    await swipeAndDelete(expenseRow(mina, 'Hotel'));
+    await expect(mina.text('No expenses yet')).toBeVisible();
+    await mina.button('Undo').tap();
     for (const [title, amount] of Object.entries({ Taxi: '12', Tea: '3', Ferry: '20' }))
       await logExpense(mina, { title, amount });
     await expenseRow(mina, 'Taxi').tap();

@@ -19,8 +19,8 @@ export const expenseRow = ({ page }: Phone, title: string) =>
 
 export const tripTotal = ({ page }: Phone) => page.getByTestId('trip-total');
 
-async function choosePayer(phone: Phone, name: string) {
-  await phone.button(/^Paid by: /).tap();
+export async function choosePerson(phone: Phone, field: 'Paid by' | 'Paid to', name: string) {
+  await phone.button(new RegExp(`^${field}: `)).tap();
   await phone.page.getByRole('dialog').getByRole('radio', { name }).tap();
 }
 
@@ -30,7 +30,7 @@ export async function fillExpense(phone: Phone, entry: ExpenseEntry) {
   if (entry.rate !== undefined) await phone.field('Exchange rate').fill(entry.rate);
   if (entry.title !== undefined) await phone.field('Title').fill(entry.title);
   if (entry.category) await phone.page.getByRole('radio', { name: entry.category }).tap();
-  if (entry.payer) await choosePayer(phone, entry.payer);
+  if (entry.payer) await choosePerson(phone, 'Paid by', entry.payer);
   if (entry.date) await phone.page.getByLabel('Date', { exact: true }).fill(entry.date);
 }
 
