@@ -98,3 +98,18 @@ test('a starter list that two people pick arrives once', { tag }, async ({ perso
   await expect(mina.text('Added 7 items')).toBeVisible();
   await expect(checklistProgress(jonas)).toHaveText('1/19');
 });
+
+test('a half-typed item outlasts a restart', { tag }, async ({ person }) => {
+  const mina = await person('Mina');
+  const trip = await seed.trip([mina]);
+  await mina.openTrip(trip, 'Checklist');
+  await mina.button('Add first item').tap();
+  await itemInput(mina).fill('Rain jacket');
+  await mina.restart();
+  await mina.openTrip(trip);
+  await mina.button('Add first item').tap();
+  await mina.button('Add').tap();
+  await expectChecklist(mina, ['# General', 'Rain jacket']);
+  await expect(itemInput(mina)).toBeFocused();
+  await expect(itemInput(mina)).toBeEmpty();
+});

@@ -6,8 +6,6 @@ interface AddingState {
   /** Where the input is. A section that has no items yet exists only here. */
   section: ChecklistSection | null;
   isTyping: boolean;
-  /** Kept outside its row, which the list may unmount. It follows the input to another section. */
-  draft: string;
   error: string | null;
 }
 
@@ -16,10 +14,10 @@ export type Adding = StoreApi<AddingState>;
 export const startAdding = (adding: Adding, section: ChecklistSection): void =>
   adding.setState({ section: { ...section, items: [] }, isTyping: true });
 
-/** The state of the inline input, in a store so that a keystroke draws nothing but the input. */
+/** The state of the inline input, kept outside its row, which the list may unmount. */
 export function useAdding() {
   const [adding] = useState(() =>
-    createStore<AddingState>(() => ({ section: null, isTyping: false, draft: '', error: null })),
+    createStore<AddingState>(() => ({ section: null, isTyping: false, error: null })),
   );
   return { adding, addingTo: useStore(adding, ({ section }) => section) };
 }

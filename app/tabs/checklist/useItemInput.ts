@@ -4,6 +4,7 @@ import { showToast } from '../../components/overlays/toasts';
 import { attempt } from '../../data/attempt';
 import { addItems, setItemsDeleted } from '../../data/checklist';
 import { describeError } from '../../data/errors';
+import { setTripPrefs, tripPrefs, useTripPref } from '../../data/tripPrefs';
 import { useViewOf, withoutDeleted } from '../../data/views';
 import { countOf } from '../../locale/words';
 import type { Adding } from './useAdding';
@@ -20,8 +21,16 @@ const faultOf = (line: string) => checklistItemSchema.shape.text.safeParse(line)
 
 /** Adds what is typed or pasted. Whatever cannot be added stays in the field, with the reason. */
 export function useItemInput({ tripId, section, adding, assigneeId }: ItemInputProps) {
-  const { draft, error, isTyping } = useStore(adding);
+  const { error, isTyping } = useStore(adding);
+  const draft = useTripPref(tripId, 'checklistDraft');
   const isListEmpty = useViewOf('checklist', tripId, (view) => withoutDeleted(view).records.length === 0);
+
+  const typed = () => tripPrefs(tripId).checklistDraft;
+
+  function keep(checklistDraft: string, reason: string | null = null) {
+    setTripPrefs(tripId, { checklistDraft });
+    adding.setState({ error: reason });
+  }
 
   function offerUndo(ids: string[]) {
     if (ids.length < 2) return;
@@ -37,19 +46,16 @@ export function useItemInput({ tripId, section, adding, assigneeId }: ItemInputP
     const sound = lines.filter((line) => !faultOf(line));
     const faulty = lines.filter(faultOf);
     // Cleared before the save, since the next item may be typed before it ends.
-    adding.setState({ draft: faulty.join('\n'), error: faulty.map(faultOf)[0] ?? null });
+    keep(faulty.join('\n'), faulty.map(faultOf)[0]);
     if (sound.length === 0) return;
     addItems(tripId, section, sound, assigneeId).then(offerUndo, (failure) =>
-      adding.setState((now) => ({
-        draft: [...sound, now.draft].join('\n').trim(),
-        error: describeError(failure),
-      })),
+      keep([...sound, typed()].join('\n').trim(), describeError(failure)),
     );
   }
 
   function onChangeText(text: string) {
-    const finished = finishedLines(adding.getState().draft, text);
-    if (finished === null) adding.setState({ draft: text, error: null });
+    const finished = finishedLines(typed(), text);
+    if (finished === null) keep(text);
     else add(finished);
   }
 
@@ -57,7 +63,7 @@ export function useItemInput({ tripId, section, adding, assigneeId }: ItemInputP
     const now = adding.getState();
     if (now.section?.key !== section.key) return;
     // A new section stays, so that items can be dragged into it.
-    const stays = now.draft.trim() !== '' || (section.items.length === 0 && !isListEmpty);
+    const stays = typed().trim() !== '' || (section.items.length === 0 && !isListEmpty);
     adding.setState({ isTyping: false, section: stays ? now.section : null });
   }
 
@@ -67,6 +73,6 @@ export function useItemInput({ tripId, section, adding, assigneeId }: ItemInputP
     error,
     isTyping,
     length: readItemLines(draft).reduce((longest, line) => Math.max(longest, line.length), 0),
-    submit: () => add(adding.getState().draft),
+    submit: () => add(typed()),
   };
 }
