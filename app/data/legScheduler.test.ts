@@ -117,6 +117,16 @@ test('pairs that always fail do not hold up the others', async () => {
   expect(world.requests.filter(isBad).length).toBeLessThanOrEqual(25);
 });
 
+test('an outage whose pairs are gone is not held against a later pair', async () => {
+  const world = tripOf(3);
+  const stops = world.stops();
+  await world.run(1, fail);
+  world.setStops([]);
+  await world.run(60, fail);
+  world.setStops(stops);
+  expect(kindsIn(world)).toEqual(['pending']);
+});
+
 test('the wait that the server asks for is kept', async () => {
   const world = tripOf(9);
   await world.run(39, (request) => request.fail(new Refusal('too-often', 'Too many', 40)));

@@ -10,7 +10,7 @@ const OUTAGE_STREAK = 3;
 const FIRST_WAIT_MS = 5000;
 const LONGEST_WAIT_MS = 120_000;
 
-export interface LegWorld {
+interface LegWorld {
   /** Empty until it is known which legs are stored. The same array for as long as the stops stay the same. */
   schedule(): readonly Slot[];
   isStored(legId: string): boolean;
@@ -56,15 +56,17 @@ export class LegScheduler {
     const room = (this.isRouterDown ? 1 : AT_ONCE) - this.inFlight.size;
     if (room <= 0 || this.pause !== undefined || !this.canAsk) return;
 
+    const missing = this.routes().filter(({ legId }) => !this.world.isStored(legId));
+    // With nothing left to ask for, no request would ever show that an outage is over.
+    if (missing.length === 0) return this.forgetFailures();
+
     // In an outage the least tried go first, or a few bad pairs could keep it from ever ending.
     const tries = ({ legId }: DatedRoute) => (this.isRouterDown ? (this.failures.get(legId) ?? 0) : 0);
     // The day in sight is at the top of the screen, so those after it are in sight too.
     const distance = ({ dayMs }: DatedRoute) =>
       (dayMs - this.dayInSightMs) * (dayMs < this.dayInSightMs ? -4 : 1);
-    this.routes()
-      .filter(
-        ({ legId }) => !this.world.isStored(legId) && !this.inFlight.has(legId) && !this.rests.has(legId),
-      )
+    missing
+      .filter(({ legId }) => !this.inFlight.has(legId) && !this.rests.has(legId))
       .sort((a, b) => tries(a) - tries(b) || distance(a) - distance(b))
       .slice(0, room)
       .forEach((route) => void this.request(route, false));

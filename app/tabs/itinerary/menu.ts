@@ -1,18 +1,12 @@
-import { randomUUID } from 'expo-crypto';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Share from 'lucide-react-native/icons/share';
 import type { MenuAction } from '../../components/overlays/MenuSheet';
 import { storedTravel } from '../../data/legs';
 import { tripAndSchedule } from '../../data/schedule';
 import { shareAndSaySo, shareAsFile } from '../../parts/passOn';
+import { provideRandomUuid } from '../../services/randomUuid';
 import { calendarFile } from './share/calendarFile';
 import { plainText } from './share/plainText';
-
-/** The calendar library calls this for every event, even one that has an id, and a phone has no `crypto`. */
-function provideRandomUuid(): void {
-  const host: { crypto?: { randomUUID?: () => string } } = globalThis;
-  (host.crypto ??= {}).randomUUID ??= randomUUID;
-}
 
 export function itineraryMenu(tripId: string): MenuAction[] {
   const { trip, schedule } = tripAndSchedule(tripId);

@@ -12,10 +12,23 @@ export const wayTo = (phone: Phone, title: string) =>
 export const dayPill = ({ page }: Phone, dayNumber: number) =>
   page.getByRole('radio', { name: new RegExp(`, day ${dayNumber}$`) });
 
-export const stuckHeader = ({ page }: Phone) => page.getByTestId('stuck-day');
+/** Where the trip's name is in the day header at the top of the list, whether or not that header is stuck. */
+async function topOfList({ page }: Phone) {
+  await expect(page.getByTestId('stuck-day')).toBeVisible();
+  const { x, y } = (await page.getByTestId('itinerary').boundingBox())!;
+  return { x: x + 30, y: y + 14 };
+}
 
-/** Taps the trip's name in the day header at the top. */
-export const toggleCompact = (phone: Phone) => stuckHeader(phone).getByRole('button').tap();
+export const topHeaderText = async (phone: Phone) =>
+  phone.page.evaluate(
+    ({ x, y }) => document.elementFromPoint(x, y)?.closest('[data-testid$=day]')?.textContent,
+    await topOfList(phone),
+  );
+
+export async function toggleCompact(phone: Phone) {
+  const { x, y } = await topOfList(phone);
+  await phone.page.touchscreen.tap(x, y);
+}
 
 export async function searchPlaces(phone: Phone, text: string) {
   await phone.button(/^Place \(optional\)/).tap();

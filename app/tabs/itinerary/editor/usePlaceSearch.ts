@@ -9,7 +9,8 @@ const TYPING_PAUSE_MS = 300;
 /** A new object for each time that it is asked, so an answer can tell whether it is still wanted. */
 interface Question {
   text: string;
-  isNearMe?: boolean;
+  /** For "Near me", started by the tap and by nothing else. Null when refused, undefined when not found. */
+  here?: Promise<Point | null | undefined>;
 }
 
 interface Answer {
@@ -18,15 +19,15 @@ interface Answer {
   canRetry?: boolean;
 }
 
-async function answerTo({ text, isNearMe }: Question, bias: Point | undefined): Promise<Answer> {
-  const position = isNearMe ? await currentPosition().catch(() => undefined) : bias;
-  if (isNearMe && !position) {
+async function answerTo({ text, here }: Question, bias: Point | undefined): Promise<Answer> {
+  const position = here ? await here : bias;
+  if (here && !position) {
     const cause = position === null ? 'Location is not allowed' : 'Your location could not be found';
     return { problem: `${cause}. Type a place to search instead.` };
   }
   try {
     const near = position ? { lat: position.lat, lng: position.lng } : null;
-    return { found: await findPlaces(isNearMe ? null : text, near) };
+    return { found: await findPlaces(here ? null : text, near) };
   } catch (error) {
     return {
       problem: error instanceof Refusal ? error.message : 'Place search is unavailable',
@@ -44,14 +45,14 @@ export function usePlaceSearch(bias: Point | undefined) {
   const query = question.text.trim();
   const invalid = query ? callInputs.placeSearch.safeParse({ query }).error?.issues[0]?.message : undefined;
   const obstacle = invalid ?? (isOnline ? undefined : 'Needs connection');
-  const shouldAsk = !obstacle && (query !== '' || question.isNearMe === true);
+  const shouldAsk = !obstacle && (query !== '' || question.here !== undefined);
 
   useEffect(() => {
     if (!shouldAsk) return;
     let isWanted = true;
     const timer = setTimeout(
       () => void answerTo(question, bias).then((answer) => isWanted && setLatest({ ...answer, question })),
-      question.isNearMe ? 0 : TYPING_PAUSE_MS,
+      question.here ? 0 : TYPING_PAUSE_MS,
     );
     return () => {
       isWanted = false;
@@ -70,7 +71,7 @@ export function usePlaceSearch(bias: Point | undefined) {
     isBusy,
     isOnline,
     setText: (text: string) => setQuestion({ text }),
-    searchNearMe: () => setQuestion({ text: '', isNearMe: true }),
+    searchNearMe: () => setQuestion({ text: '', here: currentPosition().catch(() => undefined) }),
     retry: () => setQuestion({ ...question }),
   };
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { isWithin, tripDays } from '@wayhuddle/domain';
 import { memo, useCallback, useEffect, useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { segmentPosition } from '../../../components/Card';
 import { FloatingButton, useFloatingButtonClearance } from '../../../components/FloatingButton';
 import { useToday } from '../../../components/hooks/useClock';
@@ -21,6 +22,8 @@ import { useListPlace } from './useListPlace';
 const keyOf = (row: Row) => row.key;
 const typeOf = (row: Row) => row.type;
 
+const ButtonClearance = () => <View style={{ height: useFloatingButtonClearance() }} />;
+
 export const DayList = memo(function DayList({ tripId }: { tripId: string }) {
   const navigation = useNavigation();
   const trip = useTrip(tripId);
@@ -31,11 +34,17 @@ export const DayList = memo(function DayList({ tripId }: { tripId: string }) {
   const days = useMemo(() => tripDays(startDate, endDate), [startDate, endDate]);
   const { rows, sections, headerIndices } = useMemo(() => layOut(days, schedule), [days, schedule]);
 
-  const firstDay = isWithin(trip, today) ? today : startDate;
-  const [firstIndex] = useState(headerIndices[days.indexOf(firstDay)]);
+  // It opens on today, unless a stop was just added from the chat.
+  const savedId = useJustSaved(({ stopId }) => stopId);
+  const [first] = useState(() => {
+    const { section = isWithin(trip, today) ? today : startDate } =
+      rows.find(({ key }) => key === savedId) ?? {};
+    return { section, index: headerIndices[sections.indexOf(section)] };
+  });
   const { listRef, inSight, followScroll, showSection, showStop, toggleCompact } = useListPlace(
     tripId,
-    firstDay,
+    sections,
+    first.section,
     isCompact,
   );
 
@@ -45,7 +54,6 @@ export const DayList = memo(function DayList({ tripId }: { tripId: string }) {
     return inSight.subscribe(lookAt);
   }, [inSight, tripId, endDate]);
 
-  const savedId = useJustSaved(({ stopId }) => stopId);
   useEffect(() => {
     if (!savedId) return;
     showStop(savedId);
@@ -64,6 +72,7 @@ export const DayList = memo(function DayList({ tripId }: { tripId: string }) {
 
   const draw = useCallback(
     ({ item: row, target }: ListRenderItemInfo<Row>) => {
+      if (row.type === 'end') return <ButtonClearance />;
       if (row.type === 'empty') return <EmptyDay day={row.section} onAdd={add} />;
       if (row.type === 'header') {
         return (
@@ -104,9 +113,11 @@ export const DayList = memo(function DayList({ tripId }: { tripId: string }) {
         keyExtractor={keyOf}
         getItemType={typeOf}
         stickyHeaderIndices={headerIndices}
-        initialScrollIndex={firstIndex || undefined}
+        initialScrollIndex={first.index || undefined}
         onScroll={followScroll}
-        contentContainerStyle={{ paddingBottom: useFloatingButtonClearance() }}
+        // Changing the view redraws every mounted row, so few are kept out of sight.
+        drawDistance={150}
+        maxItemsInRecyclePool={4}
       />
       <FloatingButton label="Add stop" onPress={() => add(inSight.getState())} />
     </>

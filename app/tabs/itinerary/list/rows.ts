@@ -6,10 +6,11 @@ export const OUTSIDE = 'outside';
 export type Row = { key: string; section: string } & (
   | { type: 'header'; dayNumber: number }
   | { type: 'empty' }
+  | { type: 'end' }
   | { type: 'stop'; slot: Slot; index: number; count: number }
 );
 
-export interface Layout {
+interface Layout {
   rows: Row[];
   sections: string[];
   /** Where each of `sections` begins in `rows`. */
@@ -33,5 +34,7 @@ export function layOut(days: readonly string[], schedule: readonly Slot[]): Layo
       rows.push({ type: 'stop', key: slot.stop.id, section, slot, index, count: slots.length });
     });
   });
+  // The room below the last stop is a row, since a jump to a row stops short of a list's padding.
+  rows.push({ type: 'end', key: 'end', section: rows.at(-1)?.section ?? OUTSIDE });
   return { rows, headerIndices, sections: [...bySection.keys()] };
 }

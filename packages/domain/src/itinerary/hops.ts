@@ -19,7 +19,7 @@ type SettledHop =
   | { kind: 'transit'; mode: NonNullable<Stop['reachedBy']> };
 
 /** The way to a stop, as far as the stops alone tell. Only a `route` is ever asked about. */
-export type Hop = RouteHop | SettledHop;
+type Hop = RouteHop | SettledHop;
 
 /** What a chip says. */
 export type Travel =

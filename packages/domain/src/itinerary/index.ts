@@ -2,4 +2,4 @@ export * from './hops';
 export * from './legRule';
 export * from './nowNext';
 export * from './schedule';
-export * from './timing';
+export { spanOf } from './timing';
