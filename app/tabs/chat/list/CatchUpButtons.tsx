@@ -49,7 +49,7 @@ const useStyles = themedStyles((palette) => ({
   unread: { flexShrink: 1 },
   end: {
     borderWidth: 1,
-    borderColor: palette.line,
+    borderColor: palette.inputEdge,
     backgroundColor: palette.card,
     boxShadow: `0 2px 8px ${palette.shadow}`,
   },
