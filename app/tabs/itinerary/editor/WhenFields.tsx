@@ -1,11 +1,14 @@
 import type { Trip } from '@wayhuddle/domain';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DayInput } from '../../../components/inputs/DayInput';
 import { TimeInput } from '../../../components/inputs/TimeInput';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { space } from '../../../theme/metrics';
 import type { StopForm } from './useStopEditor';
+
+const TIME_WIDTH = 80;
+const AROUND_TIME = 72;
 
 /** The end's error depends on these fields too, so it follows them. */
 const checksTheEnd = { deps: 'endTime' } as const;
@@ -15,6 +18,8 @@ export function WhenFields({ control, trip }: Pick<StopForm, 'control'> & { trip
   const start = useController({ control, name: 'startTime', rules: checksTheEnd });
   const end = useController({ control, name: 'endTime' });
   const overnight = useController({ control, name: 'endsNextDay', rules: checksTheEnd });
+  // The two times stack where "11:45 AM" would not fit on one line beside the other.
+  const timeBox = { flex: 1, minWidth: TIME_WIDTH * useWindowDimensions().fontScale + AROUND_TIME };
 
   function clearEnd() {
     end.field.onChange(null);
@@ -38,7 +43,7 @@ export function WhenFields({ control, trip }: Pick<StopForm, 'control'> & { trip
             value={start.field.value}
             onChange={start.field.onChange}
             error={start.fieldState.error?.message}
-            style={styles.time}
+            style={timeBox}
           />
           <TimeInput
             label="End time (optional)"
@@ -48,7 +53,7 @@ export function WhenFields({ control, trip }: Pick<StopForm, 'control'> & { trip
             onChange={end.field.onChange}
             onClear={clearEnd}
             error={end.fieldState.error?.message}
-            style={styles.time}
+            style={timeBox}
           />
         </View>
         <SwitchRow
@@ -64,6 +69,5 @@ export function WhenFields({ control, trip }: Pick<StopForm, 'control'> & { trip
 
 const styles = StyleSheet.create({
   times: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  time: { flex: 1, minWidth: 136 },
   switch: { paddingHorizontal: 0, paddingBottom: 0 },
 });
