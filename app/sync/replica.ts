@@ -154,11 +154,13 @@ export class Replica {
   }
 
   /**
-   * A message that was read back is left to its echo if it would show above an earlier one that still awaits its own,
+   * A new message that a request returned is left to its echo if it would show above an earlier one that still awaits its own,
    * or be stored in a chat that its first page is about to replace.
    */
   private isEarly(entry: Entry): boolean {
-    if (entry.collection !== 'messages' || !entry.initial) return false;
+    if (entry.collection !== 'messages') return false;
+    const shown = this.find(entry, entry.recordId);
+    if (shown ? shown.rev > 0 : !entry.initial) return false;
     const isAhead = (other: Entry) => other.sequence < entry.sequence && this.landed.has(other);
     return this.local.shelf(entry).cursor === null || this.entriesIn(entry).some(isAhead);
   }

@@ -191,8 +191,9 @@ test('a message that is retracted while its page of history is on its way stays 
   expect(texts()[0]).toBe('');
 });
 
-test('a message that is read back keeps its place behind one whose echo has not come', async () => {
+test('a message that is read back or changed keeps its place behind one whose echo has not come', async () => {
   const { server, make, save, texts, device } = await minaWith({});
+  const poll = make.message('three', { poll: { options: ['Yes', 'No'], multiple: false } });
   server.watchers.forEach((watchers) => watchers.clear());
   await save(make.message('one'));
   const createMessages = server.createMessages.bind(server);
@@ -201,7 +202,8 @@ test('a message that is read back keeps its place behind one whose echo has not 
     throw denial;
   });
   await save(make.message('two'));
-  expect([texts(), device.run!.status().waiting]).toEqual([['one', 'two'], []]);
+  await save(poll, make.edit('messages', poll.recordId, { pollClosed: true }));
+  expect([texts(), device.run!.status().waiting]).toEqual([['one', 'two', 'three'], []]);
 });
 
 test('a transaction that has timed out does not write over what was sent after it', async () => {

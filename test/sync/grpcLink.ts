@@ -6,53 +6,54 @@ import { openLink } from '../support/link';
 
 const UNAVAILABLE = { 'grpc-status': '14' };
 
-/**
- * A link that breaks Firestore call by call, since under Node the SDK speaks gRPC. Cutting its socket instead
- * can make the emulator fail other tests' writes while it tears the listeners down.
- */
+// A listeners' stream that closes during a write makes the emulator fail that write, whoever made it, and leave
+// other listeners untold. So those streams stay open at the emulator's end until all the tests of a file are done.
+const emulator = connect(`http://${backend.host}:${backend.firestorePort}`);
+afterAll(() => emulator.destroy());
+
+/** A link that also breaks Firestore's gRPC, which the SDK speaks under Node, call by call. */
 export async function openGrpcLink() {
   const link = await openLink();
-  const emulator = connect(`http://${backend.host}:${backend.firestorePort}`);
-  const calls = new Set<{ isDamaged: boolean; fail(): void }>();
+  const calls = new Set<() => void>();
   let state: 'restore' | 'stall' | 'dropReplies' | 'cut' = 'restore';
 
   const proxy = createServer((request, response) => {
-    response.writeHead(200, { 'content-type': 'application/grpc' });
-    const answer = (trailers: object) => {
+    const isListen = request.url.endsWith('/Listen');
+    const upstream = state === 'cut' || state === 'stall' ? undefined : emulator.request(request.headers);
+    let isDamaged = !upstream;
+    const passes = () => isListen || !(isDamaged ||= state !== 'restore');
+
+    function finish(headers: object) {
+      if (!calls.delete(onSwitch)) return;
       response.addTrailers(
-        Object.fromEntries(Object.entries(trailers).filter(([name]) => /^grpc-/.test(name))),
+        Object.fromEntries(Object.entries(headers).filter(([name]) => /^grpc-/.test(name))),
       );
       response.end();
-    };
-    if (state === 'cut') return answer(UNAVAILABLE);
+      upstream?.resume();
+    }
+    /** A listener falls silent until the link is restored. A request fails. */
+    function onSwitch() {
+      if (upstream && isListen) upstream[state === 'restore' ? 'resume' : 'pause']();
+      else if (state === 'cut' || (state === 'restore' && isDamaged)) finish(UNAVAILABLE);
+    }
 
-    const upstream = state === 'stall' ? undefined : emulator.request(request.headers);
-    const finish = (trailers: object) => calls.delete(call) && answer(trailers);
-    const call = { isDamaged: !upstream, fail: () => finish(UNAVAILABLE) };
-    const passes = (isOpen: boolean) => !(call.isDamaged ||= !isOpen) && calls.has(call);
-    const hangUp = () => upstream?.writableEnded || upstream?.end();
-    calls.add(call);
-
-    request.on('data', (bytes) => calls.has(call) && state !== 'stall' && upstream?.write(bytes));
-    request.on('end', hangUp);
-    response.on('close', () => (calls.delete(call), hangUp()));
-    upstream?.on(
-      'response',
-      (headers) => 'grpc-status' in headers && passes(state === 'restore') && finish(headers),
-    );
-    upstream?.on('data', (bytes) => passes(state === 'restore') && response.write(bytes));
-    upstream?.on('trailers', (trailers) => passes(state === 'restore') && finish(trailers));
-    upstream?.on('error', call.fail);
+    response.writeHead(200, { 'content-type': 'application/grpc' });
+    response.on('close', () => finish(UNAVAILABLE));
+    request.on('data', (bytes) => upstream?.write(bytes));
+    request.on('end', () => (isListen ? finish(UNAVAILABLE) : upstream?.end()));
+    upstream?.on('response', (headers) => 'grpc-status' in headers && passes() && finish(headers));
+    upstream?.on('data', (bytes) => passes() && calls.has(onSwitch) && response.write(bytes));
+    upstream?.on('trailers', (trailers) => passes() && finish(trailers));
+    upstream?.on('error', () => finish(UNAVAILABLE));
+    calls.add(onSwitch);
+    onSwitch();
   });
   await once(proxy.listen(0, backend.host), 'listening');
 
   const switchTo = (next: typeof state) => () => {
-    const wasStalled = state === 'stall';
     state = next;
     link[next]();
-    for (const call of calls) {
-      if (next === 'cut' || (next === 'restore' && (wasStalled || call.isDamaged))) call.fail();
-    }
+    calls.forEach((onSwitch) => onSwitch());
   };
   return {
     emulators: { ...link.emulators, firestorePort: (proxy.address() as AddressInfo).port },
@@ -64,7 +65,6 @@ export async function openGrpcLink() {
       switchTo('cut')();
       link.close();
       proxy.close();
-      emulator.close();
     },
   };
 }

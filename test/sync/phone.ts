@@ -1,10 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Collection, Profile } from '@wayhuddle/domain';
+import { type Collection, type Profile, tripCollections } from '@wayhuddle/domain';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, signInWithCustomToken } from 'firebase/auth';
 import { connectFirestoreEmulator, disableNetwork, getFirestore, setLogLevel } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import { firebaseRemote } from '../../app/services/firebase/remote';
+import type { Remote, Snapshot } from '../../app/sync/ports';
 import { changesBy } from '../simulation/changes';
 import { type Run, startRun } from '../simulation/run';
 import { MemoryStorage } from '../simulation/storage';
@@ -16,6 +17,27 @@ setLogLevel('silent');
 
 const closers: (() => Promise<void>)[] = [];
 afterEach(() => Promise.all(closers.splice(0).map((close) => close())));
+
+/** Unlike Firestore, the emulator misses a write that comes while a listener starts. A second look finds it. */
+const lookingTwice = (remote: Remote): Remote => ({
+  ...remote,
+  listen(scope, since, onSnapshot, onError) {
+    let stopSecond: (() => void) | undefined;
+    const onSecond = (snapshot: Snapshot) => {
+      stopSecond?.();
+      onSnapshot(snapshot);
+    };
+    const onFirst = (snapshot: Snapshot) => {
+      if (since !== null) stopSecond ??= remote.listen(scope, since + 1, onSecond, onError);
+      onSnapshot(snapshot);
+    };
+    const stopFirst = remote.listen(scope, since, onFirst, onError);
+    return () => {
+      stopFirst();
+      stopSecond?.();
+    };
+  },
+});
 
 /** The real engine and Firebase remote, with a trip open, behind a link that the test can break. */
 export async function openPhone(
@@ -47,7 +69,7 @@ export async function openPhone(
     run.engine.setOnline(isOnline);
     await run.open(tripId);
     const remote = firebaseRemote({ auth, firestore, functions }, userId, (error) => reported.push(error));
-    return run.engine.connect(remote);
+    return run.engine.connect(lookingTwice(remote));
   }
 
   /** Resolves as soon as what the screens were told satisfies `isSo`. */
@@ -89,6 +111,8 @@ export async function openPhone(
     texts: () => records('messages').map(({ text }) => text),
     allSent: () => until(() => run.status().waiting.length === 0),
     allConfirmed: () => until(() => storage.keysWith('/outbox/').length === 0),
+    isListening: () =>
+      until(() => tripCollections.every((each) => run.view(each, tripId)?.state === 'ready')),
     /** Waits for exactly this many records that the server has confirmed. */
     has: (count: number, collection: Collection) =>
       until(() => records(collection).filter(({ rev }) => rev > 0).length === count),
@@ -114,6 +138,6 @@ export async function twoPhones({ minaSkew = 0 } = {}) {
     openPhone(users[0], trip.id, { skew: minaSkew }),
     openPhone(users[1], trip.id),
   ]);
-  await Promise.all([mina.has(2, 'members'), jonas.has(2, 'members')]);
+  await Promise.all([mina.isListening(), jonas.isListening()]);
   return { trip, users, mina, jonas };
 }
