@@ -90,8 +90,9 @@ function inTrip(world: World, device: Device, { id: tripId, ownerId }: Trip): We
   }
   async function leave() {
     await remote.call('leaveTrip', { tripId });
-    for (const deed of mine()) deed.isGivenUp = true;
-    await engine.forgetTrip(tripId);
+    const giveUp = () => mine().forEach((deed) => (deed.isGivenUp = true));
+    giveUp();
+    await engine.forgetTrip(tripId).then(giveUp);
   }
 
   return [
