@@ -24,4 +24,7 @@ jest.mock('@react-native-community/datetimepicker', () =>
     : jest.requireActual('@react-native-community/datetimepicker'),
 );
 
+// A phone has this global, and the presets leave it out.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback, 0);
+
 setUpTests();
