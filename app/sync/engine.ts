@@ -187,7 +187,11 @@ export class SyncEngine {
 
   private stamp({ collection, tripId, recordId, initial, changes = {} }: Change): NewEntry {
     const record = this.find({ collection, tripId }, recordId);
-    const seen = record && 'updatedAt' in record ? record.updatedAt : 0;
+    // An edit has seen whatever its author's earlier ones saw, or a clock that jumped could let those beat it.
+    const earlier = this.replica.outbox.entries.findLast(
+      (entry) => entry.recordId === recordId && entry.collection === collection,
+    );
+    const seen = Math.max(record && 'updatedAt' in record ? record.updatedAt : 0, earlier?.seen ?? 0);
     return {
       collection,
       tripId,
