@@ -9,11 +9,11 @@ import {
   SIGN_IN_RESEND_MS,
 } from '@wayhuddle/domain';
 import { getAuth } from 'firebase-admin/auth';
-import { GrpcStatus, Timestamp } from 'firebase-admin/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
 import { signInMail } from '../mail/signInMail';
 import type { Mailer } from '../providers/types';
-import { collection, ignoring, keptFor, profileDoc, transact } from '../store/documents';
-import { accountIn } from '../store/profiles';
+import { collection, keptFor, transact } from '../store/documents';
+import { profileIn } from '../store/profiles';
 import { checkQuota, keyFor, throttle } from '../store/rateLimits';
 import { publicCall } from './callable';
 
@@ -96,18 +96,19 @@ const spendCode = (email: string, code: string) =>
     return new Refusal('wrong-code', 'That code is not right. Check the newest e-mail and try again.');
   });
 
+/**
+ * The address is kept on the profile alone, since a client can put any address on its own Auth user. That user
+ * comes into being when the first token is used.
+ */
 async function findOrCreateAccount(email: string): Promise<Profile> {
-  const auth = getAuth();
-  const { uid } =
-    (await auth.getUserByEmail(email).catch(ignoring('auth/user-not-found'))) ??
-    (await auth.createUser({ email, emailVerified: true }));
+  const users = collection('users');
+  const [known] = (await users.where('email', '==', email).limit(1).get()).docs;
+  if (known) return profileSchema.parse(profileIn(known));
 
   const now = Timestamp.now();
-  const blank = { email, displayName: null, homeCurrency: null, blocked: {} };
-  await profileDoc(uid)
-    .create({ ...blank, createdAt: now, updatedAt: now.toMillis(), fieldTimes: {}, rev: 1 })
-    .catch(ignoring(GrpcStatus.ALREADY_EXISTS));
-  return profileSchema.parse(accountIn(await profileDoc(uid).get()));
+  const blank = { email, displayName: null, homeCurrency: null, blocked: {}, fieldTimes: {}, rev: 1 };
+  const { id } = await users.add({ ...blank, createdAt: now, updatedAt: now.toMillis() });
+  return { ...blank, id, createdAt: now.toMillis(), updatedAt: now.toMillis() };
 }
 
 export const verifyCode = () =>
