@@ -1,8 +1,16 @@
 import { Refusal } from '@wayhuddle/domain';
+import { TimeoutError } from 'p-timeout';
+import { Unreachable } from '../services/Unreachable';
+import { services } from './runtime';
 
-/** Words for a failed action. Anything but a refusal means that the server could not be reached. */
-export const describeError = (error: unknown): string =>
-  error instanceof Refusal ? error.message : 'Needs connection. Check your signal and try again.';
+/** Words for a failed action. A failure that neither a refusal nor the signal explains is also reported. */
+export function describeError(error: unknown): string {
+  if (error instanceof Refusal) return error.message;
+  if (error instanceof Unreachable || error instanceof TimeoutError)
+    return 'Needs connection. Check your signal and try again.';
+  services().reportError(error as Error);
+  return 'Something went wrong on our side. Try again in a moment.';
+}
 
 /** Queuing a change fails only when the device cannot store it. */
 export async function orStorageFull(queued: Promise<void>): Promise<void> {

@@ -5,8 +5,9 @@ import { withoutPersonalData } from './withoutPersonalData';
 export function startCrashReports(apiKey: string): (error: Error) => void {
   Bugsnag.start({
     apiKey,
-    // Console and network breadcrumbs would carry addresses, codes and tokens.
-    enabledBreadcrumbTypes: ['state'],
+    // Console and network breadcrumbs would carry addresses, codes and tokens. State breadcrumbs start NetInfo,
+    // which on iOS then probes a Google address every minute.
+    enabledBreadcrumbTypes: [],
     onError: (event) => {
       for (const error of event.errors) error.errorMessage = withoutPersonalData(error.errorMessage);
     },

@@ -7,8 +7,18 @@ import {
 } from '@wayhuddle/domain';
 import { type Functions, FunctionsError, httpsCallable } from 'firebase/functions';
 import type { Remote } from '../../sync/ports';
+import { Unreachable } from '../Unreachable';
 
 const TIMEOUT_MS = 25_000;
+
+function failureOf(error: unknown): unknown {
+  // `unavailable` is the server's own word that a provider failed, so the signal is not to blame.
+  if (!(error instanceof FunctionsError) || error.code === 'functions/unavailable') return error;
+  const details = refusalDetailsSchema.safeParse(error.details).data;
+  return details
+    ? new Refusal(details.reason, details.message, details.retryAfterSec)
+    : new Unreachable(error);
+}
 
 export const callOn =
   (functions: Functions): Remote['call'] =>
@@ -19,8 +29,6 @@ export const callOn =
       });
       return (await callable(input)).data;
     } catch (error) {
-      const details =
-        error instanceof FunctionsError ? refusalDetailsSchema.safeParse(error.details).data : undefined;
-      throw details ? new Refusal(details.reason, details.message, details.retryAfterSec) : error;
+      throw failureOf(error);
     }
   };

@@ -10,13 +10,20 @@ import {
   where,
 } from 'firebase/firestore';
 import type { Invites } from '../services';
+import { Unreachable } from '../Unreachable';
 import { plainFields, toTimestamp } from './documents';
+
+function unreachable(cause: unknown): never {
+  throw new Unreachable(cause);
+}
 
 export function firebaseInvites(firestore: Firestore): Invites {
   const invites = collection(firestore, 'invites');
-  const unrevoked = async (tripId: string) =>
-    (await getDocsFromServer(query(invites, where('tripId', '==', tripId), where('revoked', '==', false))))
-      .docs;
+  const unrevoked = (tripId: string) =>
+    getDocsFromServer(query(invites, where('tripId', '==', tripId), where('revoked', '==', false))).then(
+      ({ docs }) => docs,
+      unreachable,
+    );
 
   return {
     async current(tripId) {
@@ -46,7 +53,7 @@ export function firebaseInvites(firestore: Firestore): Invites {
           return Promise.resolve();
         },
         { maxAttempts: 1 },
-      );
+      ).catch(unreachable);
     },
   };
 }

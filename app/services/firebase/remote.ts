@@ -18,6 +18,7 @@ import {
   where,
 } from 'firebase/firestore';
 import type { Denied, Remote, Scope } from '../../sync/ports';
+import { Unreachable } from '../Unreachable';
 import { callOn } from './calls';
 import type { FirebaseClients } from './clients';
 import { fieldsToWrite, plainFields, readDocuments, toTimestamp } from './documents';
@@ -37,7 +38,7 @@ export function firebaseRemote(
 
   async function asUser<Result>(request: () => Promise<Result>): Promise<Result> {
     await auth.authStateReady();
-    if (!isSignedIn()) throw new Error('Not signed in');
+    if (!isSignedIn()) throw new Unreachable('Not signed in');
     return request();
   }
 
