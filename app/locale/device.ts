@@ -11,5 +11,8 @@ export const deviceLocale = {
   language: locale.languageCode,
   region: locale.regionCode,
   currency: locale.currencyCode,
-  uses24HourClock: getCalendars()[0].uses24hourClock ?? true,
+  /** A browser tells of no such setting, so there it is the language's habit. */
+  uses24HourClock:
+    getCalendars()[0].uses24hourClock ??
+    !new Intl.DateTimeFormat(locale.languageTag, { hour: 'numeric' }).resolvedOptions().hour12,
 };

@@ -24,6 +24,7 @@ import { JoinTripScreen } from './trips/JoinTripScreen';
 import { TripEditor } from './trips/TripEditor';
 import { TripsScreen } from './trips/TripsScreen';
 import { useLostTripCount } from './useLostTripCount';
+import { useRestartInNewZone } from './useRestartInNewZone';
 
 const { Navigator, Group, Screen } = createNativeStackNavigator<Routes>();
 
@@ -34,6 +35,7 @@ export function AppNavigator() {
   const needsProfile = useViewOf('users', '', ({ records }) => records[0]?.displayName === null);
   const lostTrips = useLostTripCount();
   const theme = useNavigationTheme();
+  useRestartInNewZone();
   if (failure) throw failure;
   if (phase === 'starting') return null;
 

@@ -11,7 +11,7 @@ test('an invitation is shared, pasted whole, used again and revoked', { tag }, a
   });
   await mina.openTrip(trip);
   const code = await generateInvite(mina);
-  await expect(mina.text(/^Works until/)).toBeVisible();
+  await expect(mina.text(/^Works until .* at \d+:\d\d\s[AP]M$/)).toBeVisible();
   await mina.button('Share').tap();
   await expect(mina.text('Copied')).toBeVisible();
   const invitation = await mina.page.evaluate(() => navigator.clipboard.readText());

@@ -9,10 +9,19 @@ import { Sheet } from '../overlays/Sheet';
 import type { FrameProps } from './InputFrame';
 import { SelectInput } from './SelectInput';
 
-// Pickers deal in instants. Noon, and a day on which no clock changed, keep those on the wall-clock value.
+// Pickers deal in instants, and after a flight Hermes and the system can be in different zones. So a day is
+// its noon, and a time is picked in a zone that both are told.
 const modes = {
-  date: { pattern: 'YYYY-MM-DD', toDate: (day: string) => dayjs(`${day}T12:00`).toDate() },
-  time: { pattern: 'HH:mm', toDate: (time: string) => dayjs(`2025-01-15T${time}`).toDate() },
+  date: {
+    timeZoneName: undefined,
+    toDate: (day: string) => dayjs(`${day}T12:00`).toDate(),
+    fromDate: (date: Date) => dayjs(date).format('YYYY-MM-DD'),
+  },
+  time: {
+    timeZoneName: 'UTC',
+    toDate: (time: string) => new Date(`2025-01-15T${time}:00Z`),
+    fromDate: (date: Date) => date.toISOString().slice(11, 16),
+  },
 };
 
 interface Props extends FrameProps {
@@ -41,20 +50,21 @@ export function SystemPickerInput(props: Props) {
 }
 
 function AndroidInput({ mode, value, start, onChange, min, max, ...field }: Props) {
-  const { pattern, toDate } = modes[mode];
+  const { timeZoneName, toDate, fromDate } = modes[mode];
   const open = () =>
     DateTimePickerAndroid.open({
       ...dayBounds(min, max),
       mode,
+      timeZoneName,
       value: toDate(start),
       is24Hour: deviceLocale.uses24HourClock,
-      onValueChange: (_event, date) => onChange(dayjs(date).format(pattern)),
+      onValueChange: (_event, date) => onChange(fromDate(date)),
     });
   return <SelectInput {...field} onPress={open} />;
 }
 
 function IosInput({ mode, value, start, onChange, min, max, ...field }: Props) {
-  const { pattern, toDate } = modes[mode];
+  const { timeZoneName, toDate, fromDate } = modes[mode];
   const palette = usePalette();
   const [draft, setDraft] = useState<string | null>(null);
 
@@ -75,10 +85,11 @@ function IosInput({ mode, value, start, onChange, min, max, ...field }: Props) {
         <DateTimePicker
           {...dayBounds(min, max)}
           mode={mode}
+          timeZoneName={timeZoneName}
           display={mode === 'date' ? 'inline' : 'spinner'}
           value={toDate(draft ?? start)}
           accentColor={palette.main}
-          onValueChange={(_event, date) => setDraft((open) => open && dayjs(date).format(pattern))}
+          onValueChange={(_event, date) => setDraft((open) => open && fromDate(date))}
           style={styles.iosPicker}
         />
       </Sheet>
