@@ -6,7 +6,9 @@ import { countOf } from '../locale/words';
 import { rootNavigation } from '../navigation/rootNavigation';
 import { editorRoutes } from '../navigation/routes';
 import type { Notice } from '../sync/notices';
-import type { Entry } from '../sync/outbox';
+import { createsTrip, type Entry } from '../sync/outbox';
+import { tripsScope } from '../sync/ports';
+import { account } from './runtime';
 import { setTripPrefs, tripPrefs } from './tripPrefs';
 
 const REFUSAL_TOAST_MS = 12_000;
@@ -45,14 +47,21 @@ function reopener({ collection, tripId, recordId, initial }: Entry, draft: AnyRe
   return () => rootNavigation.dispatch(StackActions.push(route, { tripId, recordId, draft }));
 }
 
+/** The toast can outlast its trip, and a trip's screens cannot open without it. */
+function reopenIfKept(entry: Entry, reopen: () => void) {
+  if (createsTrip(entry) || account().engine.find(tripsScope, entry.tripId)) reopen();
+  else showToast({ message: 'You are no longer in that trip' });
+}
+
 export function announce(notice: Notice): void {
   if (notice.type === 'refused') {
     const name = nameOf(notice.draft);
-    const onAction = reopener(notice.entries[0], notice.draft);
+    const [entry] = notice.entries;
+    const reopen = reopener(entry, notice.draft);
     showToast({
       message: `${name ? `“${name}” was not saved` : 'Not saved'}. ${notice.reason}`,
       durationMs: REFUSAL_TOAST_MS,
-      ...(onAction && { actionLabel: 'Reopen', onAction }),
+      ...(reopen && { actionLabel: 'Reopen', onAction: () => reopenIfKept(entry, reopen) }),
     });
   } else if (notice.type === 'damaged') {
     void inform({

@@ -24,12 +24,12 @@ export const setBlocked = (personId: string, isBlocked: boolean): Promise<void> 
   updateProfile({ blocked: { [personId]: isBlocked } });
 
 export function deleteAccount(): Promise<void> {
-  const tripIds = account()
-    .engine.view(tripsScope)
-    .records.map(({ id }) => id);
+  // The deletion can end the session before its own reply arrives.
+  const leaving = account();
+  const tripIds = leaving.engine.view(tripsScope).records.map(({ id }) => id);
   return whileGivingUp(tripIds, async () => {
     await callServer('deleteAccount', {});
-    await signOut();
+    await signOut(leaving);
   });
 }
 

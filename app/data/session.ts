@@ -1,5 +1,6 @@
 import type { Profile } from '@wayhuddle/domain';
-import { showToast } from '../components/overlays/toasts';
+import { dismissDialogs, inform } from '../components/overlays/dialogs';
+import { dismissToasts } from '../components/overlays/toasts';
 import { newId } from '../services/ids';
 import type { Services } from '../services/services';
 import { SyncEngine } from '../sync/engine';
@@ -16,6 +17,7 @@ import {
   setAccount,
 } from './runtime';
 import { useSession, useSyncStatus, useViews } from './stores';
+import { waitingInWords } from './syncSummary';
 import { loadTripPrefs } from './tripPrefs';
 import { whenIdle } from './whenIdle';
 
@@ -64,12 +66,20 @@ async function closeAccount({ engine, vault }: Account, erased: string[]): Promi
   useSession.setState({ phase: 'signedOut', userId: '' });
   useViews.setState({}, true);
   useSyncStatus.setState({ waiting: [] });
+  dismissDialogs();
+  dismissToasts();
 }
 
 /** The outbox stays, to be sent when the same person signs in again. */
 async function endExpiredSession(): Promise<void> {
+  const unsent = waitingInWords(useSyncStatus.getState());
   await closeAccount(account(), ['trip/', 'account/']);
-  showToast({ message: 'You were signed out. Sign in again to carry on.' });
+  void inform({
+    title: 'You were signed out',
+    message: unsent
+      ? `Sign in with the same address to send the ${unsent} still waiting on this device.`
+      : 'Sign in again to carry on.',
+  });
 }
 
 export function startApp(provided: Services): void {
@@ -105,8 +115,8 @@ export async function signIn(email: string, code: string): Promise<void> {
 export const sendWaiting = (tripId?: string): Promise<boolean> => account().engine.flush(tripId);
 
 /** Clears everything of this user from the device, unsent changes included. */
-export async function signOut(): Promise<void> {
+export async function signOut(leaving = account()): Promise<void> {
   const server = await backend();
-  await closeAccount(account(), ['']);
+  await closeAccount(leaving, ['']);
   await server.signOut();
 }

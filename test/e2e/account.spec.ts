@@ -61,9 +61,9 @@ test('profile setup resumes, and starts from the region’s currency', { tag }, 
   await mina.button('New trip').tap();
   await expect(mina.button(/^Trip currency: KRW/)).toBeVisible();
 
-  const { uid } = await admin.auth.getUserByEmail(email);
+  const [profile] = (await admin.db.collection('users').where('email', '==', email).get()).docs;
   await expect
-    .poll(() => stored.profile({ id: uid }))
+    .poll(() => stored.profile(profile))
     .toMatchObject({ displayName: '민아', homeCurrency: 'KRW', termsAcceptedAt: expect.any(Number) });
 });
 
@@ -108,6 +108,25 @@ test(
     expect([...(await stored.tripsOf(mina)), ...(await stored.tripsOf(jonas))]).toEqual([]);
   },
 );
+
+test('what is waiting outlasts a session that the server ends', { tag }, async ({ person }) => {
+  const mina = await person('Mina');
+  await expect(mina.text('No trips yet')).toBeVisible();
+  await mina.goOffline();
+  await createTrip(mina, 'Lisbon');
+  await admin.auth.updateUser(mina.id, { disabled: true });
+  await mina.page.goto('about:blank');
+  await mina.goOnline();
+  await mina.restart();
+  await expect(mina.text(/same address to send the 1 change still waiting/)).toBeVisible();
+  await mina.button('OK').tap();
+  expect(await stored.tripsOf(mina)).toEqual([]);
+
+  await admin.auth.updateUser(mina.id, { disabled: false });
+  await mina.signIn(mina.email);
+  await expect(mina.text('Lisbon')).toBeVisible();
+  await expect.poll(() => stored.tripsOf(mina)).toMatchObject([{ name: 'Lisbon' }]);
+});
 
 test('deleting the account hands the trip on and clears the device', { tag }, async ({ person }) => {
   const users = [await seed.user('Mina'), await seed.user('Jonas')];

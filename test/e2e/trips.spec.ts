@@ -1,5 +1,5 @@
 import { addDays, localDay } from '@wayhuddle/domain';
-import { dialogButton, fromTripMenu } from './steps/trips';
+import { chooseCurrency, dialogButton, fromTripMenu } from './steps/trips';
 import { admin, expect, seed, stored, test } from './support';
 
 const tag = '@trips';
@@ -60,6 +60,25 @@ test(
   },
 );
 
+test(
+  'in a new time zone the app starts afresh, but never under an open editor',
+  { tag },
+  async ({ person }) => {
+    const mina = await person('Mina');
+    const comeBack = () => mina.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await mina.button('New trip').tap();
+    await mina.field('Trip name').fill('Typed in the air');
+    const devTools = await mina.context.newCDPSession(mina.page);
+    await devTools.send('Emulation.setTimezoneOverride', { timezoneId: 'Pacific/Chatham' });
+    await comeBack();
+    await mina.button('Save').tap();
+    await expect(mina.tab('Chat')).toBeVisible();
+
+    await Promise.all([mina.page.waitForEvent('load'), comeBack()]);
+    await expect(mina.text('Typed in the air')).toBeVisible();
+  },
+);
+
 test('moving the start date offers to move the stops', { tag }, async ({ person }) => {
   const user = await seed.user('Mina');
   const trip = await seed.trip([user], { startDate: day(10) });
@@ -75,6 +94,27 @@ test('moving the start date offers to move the stops', { tag }, async ({ person 
   await mina.button('Move stops').tap();
   await expect.poll(() => stored.trip(trip)).toMatchObject({ startDate: day(17), endDate: day(21) });
   await expect.poll(() => stored.records(trip, 'stops')).toMatchObject([{ date: day(18) }]);
+});
+
+test('Edit trip builds on what the owner’s other device changed meanwhile', { tag }, async ({ person }) => {
+  const user = await seed.user('Mina');
+  const trip = await seed.trip([user]);
+  await seed.expenses(trip, [{ amount: '10000' }]);
+  const mina = await person(user);
+  await mina.openTrip(trip);
+  await fromTripMenu(mina, 'Edit trip');
+  await chooseCurrency(mina, 'Trip currency', 'USD');
+  await mina.field('Exchange rate').fill('0.00075');
+
+  const elsewhere = { name: 'Renamed', currency: 'EUR', formerRates: { KRW: '0.0007' }, rev: trip.rev + 1 };
+  await admin.db.doc(`trips/${trip.id}`).update(elsewhere);
+  await expect(mina.text('1 EUR =')).toBeVisible();
+  await expect(mina.field('Exchange rate')).toHaveValue('');
+  await mina.field('Exchange rate').fill('1.1');
+  await mina.button('Save').tap();
+  await expect
+    .poll(() => stored.trip(trip))
+    .toMatchObject({ name: 'Renamed', currency: 'USD', formerRates: { EUR: '1.1', KRW: '0.00077' } });
 });
 
 test(
@@ -100,12 +140,18 @@ test(
 test('a member who is looking at a trip is told when it is deleted', { tag }, async ({ person }) => {
   const [mina, jonas] = await Promise.all([person('Mina'), person('Jonas')]);
   const trip = await seed.trip([mina, jonas]);
+  const second = await seed.trip([await seed.user('Theo'), jonas], { name: 'Lisbon' });
   await Promise.all([mina.openTrip(trip), jonas.openTrip(trip, 'Expenses')]);
   await fromTripMenu(mina, 'Delete trip');
   await expect(mina.text(/erased for all 2 members/)).toBeVisible();
   await dialogButton(mina, 'Delete trip').tap();
 
   await expect(jonas.text(`You are no longer in “${trip.name}”`)).toBeVisible();
+  await jonas.button('OK').tap();
+
+  await jonas.openTrip(second);
+  await admin.db.doc(`trips/${second.id}`).update({ memberIds: [second.ownerId], rev: second.rev + 1 });
+  await expect(jonas.text('You are no longer in “Lisbon”')).toBeVisible();
   await jonas.button('OK').tap();
   for (const each of [mina, jonas]) await expect(each.text('No trips yet')).toBeVisible();
 });

@@ -20,6 +20,8 @@ interface Question<Value> extends Wording {
 /** Dialogs take turns, in the order in which they were asked. */
 export const openDialogs = createStore<OpenDialog[]>(() => []);
 
+export const dismissDialogs = (): void => openDialogs.getState().forEach(({ dismiss }) => dismiss());
+
 /** Resolves with the chosen value, or with null when the dialog is cancelled. */
 export function choose<const Value>({
   choices,

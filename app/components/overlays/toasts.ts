@@ -20,6 +20,8 @@ export interface LiveToast extends ToastOptions {
 /** Oldest first. Only the newest shows, while the time of those beneath it keeps running. */
 export const liveToasts = createStore<LiveToast[]>(() => []);
 
+export const dismissToasts = (): void => liveToasts.setState([], true);
+
 let lastId = 0;
 
 /** Shows a toast above every screen, and returns a function that takes it away early. */

@@ -1,3 +1,4 @@
+import { changesBetween } from '@wayhuddle/domain';
 import { EditorScreen } from '../../components/EditorScreen';
 import { useLeaveGuard } from '../../components/hooks/useLeaveGuard';
 import { updateProfile } from '../../data/profile';
@@ -10,7 +11,7 @@ export function ProfileEditor({ navigation }: ScreenProps<'ProfileEditor'>) {
   const { leave } = useLeaveGuard(formState.isDirty);
   const save = useAction(
     handleSubmit(async (values) => {
-      await updateProfile(values);
+      await updateProfile(changesBetween('users', formState.defaultValues ?? {}, values));
       leave();
     }),
   );

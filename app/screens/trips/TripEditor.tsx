@@ -11,7 +11,7 @@ import { SwitchRateInput } from './SwitchRateInput';
 import { useTripEditor } from './useTripEditor';
 
 export function TripEditor(props: ScreenProps<'TripEditor'>) {
-  const { control, opened, homeCurrency, currency, needsRate, save, setStartDate } = useTripEditor(props);
+  const { control, opened, homeCurrency, currency, rateFrom, save, setStartDate } = useTripEditor(props);
   return (
     <EditorScreen
       title={opened ? 'Edit trip' : 'New trip'}
@@ -71,7 +71,7 @@ export function TripEditor(props: ScreenProps<'TripEditor'>) {
           />
         )}
       />
-      {needsRate && opened && <SwitchRateInput control={control} from={opened.currency} to={currency} />}
+      {rateFrom && <SwitchRateInput control={control} from={rateFrom} to={currency} />}
     </EditorScreen>
   );
 }

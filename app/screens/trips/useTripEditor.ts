@@ -1,14 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   addDays,
+  changesBetween,
   changeTripCurrency,
   daysBetween,
+  type Fields,
   readRate,
   type Trip,
-  type TripDetails,
   tripDetailsSchema,
 } from '@wayhuddle/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useLeaveGuard } from '../../components/hooks/useLeaveGuard';
@@ -46,7 +47,8 @@ function useHasMoney(tripId: string): boolean {
 
 export function useTripEditor({ navigation, route }: ScreenProps<'TripEditor'>) {
   const { tripId = '', draft } = route.params;
-  const [opened] = useState(useTripIfAny(tripId));
+  const current = useTripIfAny(tripId);
+  const [opened] = useState(current);
   const homeCurrency = useProfile()?.homeCurrency;
   const stopCount = useRecords('stops', tripId).records.length;
   const hasMoney = useHasMoney(tripId);
@@ -63,25 +65,31 @@ export function useTripEditor({ navigation, route }: ScreenProps<'TripEditor'>) 
   });
   const { leave } = useLeaveGuard(form.formState.isDirty || draft !== undefined);
   const currency = useWatch({ control: form.control, name: 'currency' });
-  const needsRate = opened !== undefined && hasMoney && currency !== opened.currency;
+  const isSwitching = currency !== opened?.currency && currency !== current?.currency;
+  const rateFrom = isSwitching && hasMoney ? current?.currency : undefined;
 
-  async function saveChanges(trip: Trip, details: TripDetails, rateText: string) {
-    const rate = needsRate ? readRate(rateText, deviceLocale.tag) : undefined;
+  // A rate holds only for the two currencies that it was typed for.
+  const { setValue } = form;
+  useEffect(() => setValue('rate', ''), [setValue, rateFrom, currency]);
+
+  /** The changes are laid on the trip as it is now, which the owner's other device may have changed. */
+  async function saveChanges(trip: Trip, changes: Fields, rateText: string) {
+    const rate = rateFrom ? readRate(rateText, deviceLocale.tag) : undefined;
     if (rate && !rate.ok) return form.setError('rate', { message: rate.reason }, { shouldFocus: true });
-    const shift = daysBetween(trip.startDate, details.startDate);
+    const money = changeTripCurrency(trip, isSwitching ? currency : trip.currency, rate?.value ?? null);
+    const edited = { ...trip, ...changes, ...money };
+    const shift = daysBetween(trip.startDate, edited.startDate);
     const shouldMove = shift !== 0 && stopCount > 0 && (await askToMoveStops(stopCount, shift));
     if (shouldMove === null) return;
 
-    const { formerRates } =
-      currency === trip.currency ? trip : changeTripCurrency(trip, currency, rate?.value ?? null);
-    await updateTrip(trip, { ...details, formerRates });
+    await updateTrip(trip, edited);
     if (shouldMove) await moveStops(trip.id, shift);
     leave();
   }
 
   const save = useAction(
     form.handleSubmit(async ({ rate, ...details }) => {
-      if (opened) return saveChanges(opened, details, rate);
+      if (opened) return saveChanges(current ?? opened, changesBetween('trips', opened, details), rate);
       const createdId = await createTrip(details);
       leave(() => navigation.replace('TripHome', { tripId: createdId }));
     }),
@@ -91,13 +99,13 @@ export function useTripEditor({ navigation, route }: ScreenProps<'TripEditor'>) 
   function setStartDate(day: string) {
     const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
     const follows = !form.getFieldState('endDate').isTouched;
-    form.setValue('startDate', day, options);
-    form.setValue(
+    setValue('startDate', day, options);
+    setValue(
       'endDate',
       follows ? addDays(day, daysBetween(startDate, endDate)) : form.getValues('endDate'),
       options,
     );
   }
 
-  return { control: form.control, opened, homeCurrency, currency, needsRate, save, setStartDate };
+  return { control: form.control, opened, homeCurrency, currency, rateFrom, save, setStartDate };
 }
