@@ -44,7 +44,16 @@ function whyDenied({ collection, changes }: Entry): string {
 
 const isEmpty = (changes: object) => Object.keys(changes).length === 0;
 
-const refused = (entry: Entry): Outcome[] => [{ entry, refusal: whyDenied(entry) }];
+const DENIALS_TO_BELIEVE = 3;
+const denials = new WeakMap<Entry, number>();
+
+/** The rules also deny when their look-up of a busy trip fails, so only a denial that repeats is a refusal. */
+function refused(entry: Entry): Outcome[] {
+  const count = (denials.get(entry) ?? 0) + 1;
+  denials.set(entry, count);
+  if (count < DENIALS_TO_BELIEVE) throw new Error('Denied, perhaps only for now');
+  return [{ entry, refusal: whyDenied(entry) }];
+}
 
 async function unreadable(sender: Sender, { tripId }: Entry): Promise<never> {
   if (tripId && (await isShutOut(sender, tripId)))

@@ -228,6 +228,19 @@ test('a server that denies everything for a while costs nobody a trip or a chang
   expect([mina.texts(), mina.device.notices]).toEqual([['Hello?'], []]);
 });
 
+test('a write that the rules deny only in passing is not rolled back', async () => {
+  const mina = await minaWith({});
+  for (const write of ['createMessages', 'write'] as const) {
+    jest.spyOn(mina.server, write).mockImplementationOnce(() => {
+      throw denial;
+    });
+  }
+  const message = mina.make.message('Welcome, Theo');
+  await mina.save(message, mina.make.mark(message.recordId, { pinned: true }));
+  await mina.expectConverged();
+  expect([mina.texts(), mina.device.notices]).toEqual([['Welcome, Theo'], []]);
+});
+
 test('a reply that was long on its way does not set a right clock back', async () => {
   const mina = await minaWith({});
   mina.device.network.set('slow');
