@@ -120,6 +120,12 @@ test('a payer may be a former member, a deleted guest, or a guest from earlier i
   ]);
 });
 
+test('a guest cannot take a guest’s place, their own included', async () => {
+  const [aunt, uncle] = await seed.guests(trip, [{ name: 'Aunt' }, { name: 'Uncle' }]);
+  const claims = [uncle, aunt, owner].map(({ id }) => mina.change('guests', aunt.id, { claimedBy: id }));
+  expect(await mina.refusals(...claims)).toEqual([REFUSED, REFUSED, null]);
+});
+
 test('a tick and a rename both hold, and of two renames the later one, whichever arrives first', async () => {
   const [{ id }] = await seed.checklist(trip, [{ createdAt: Date.now() - DAY_MS }]);
   await jonas.send(jonas.change('checklist', id, { text: 'Passports' }));

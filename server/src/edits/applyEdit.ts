@@ -39,8 +39,13 @@ function peopleIn(collection: SharedCollection, record: SharedRecord | undefined
 }
 
 /** Former members and deleted guests count, since a record may have been made offline before they went. */
-async function areAllKnown({ trip, draft }: Batch, personIds: string[]): Promise<boolean> {
+async function areAllKnown(
+  { trip, draft }: Batch,
+  collection: SharedCollection,
+  personIds: string[],
+): Promise<boolean> {
   const guestIds = personIds.filter((id) => !Object.hasOwn(trip.people, id));
+  if (!sharedKinds[collection].admitsGuests) return guestIds.length === 0;
   // Bounds what one edit can make the server read, with room for as many deleted guests as live ones.
   if (guestIds.length > 2 * maxCount.guests) return false;
   return draft.hasAll(guestIds.map((recordId) => ({ collection: 'guests', recordId })));
@@ -64,7 +69,7 @@ export async function applyEdit(batch: Batch, edit: SharedEdit): Promise<void> {
 
   const namedBefore = peopleIn(collection, current);
   const newlyNamed = peopleIn(collection, record).filter((id) => !namedBefore.includes(id));
-  if (!(await areAllKnown(batch, newlyNamed))) {
+  if (!(await areAllKnown(batch, collection, newlyNamed))) {
     throw new Refusal('invalid', 'That names someone who is not part of this trip.');
   }
 

@@ -26,8 +26,10 @@ interface SharedKind<Schema extends z.ZodObject> extends Kind<Schema> {
   /** How many a trip may hold, deleted ones aside. */
   limit: number;
   plural: string;
-  /** Who the record names; each must be a present or former member, or a guest. */
+  /** Who the record names; each must be a present or former member. */
   peopleNamed: (record: z.infer<Schema>) => (string | null)[];
+  /** Lets them be guests too. */
+  admitsGuests?: boolean;
 }
 
 const kind = <Schema extends z.ZodObject>(definition: Kind<Schema>) => definition;
@@ -55,6 +57,7 @@ export const sharedKinds = {
       payerId,
       ...Object.keys({ ...shares, ...exactAmounts }),
     ],
+    admitsGuests: true,
   }),
   payments: sharedKind({
     schema: paymentSchema,
@@ -63,6 +66,7 @@ export const sharedKinds = {
     together: { money: ['amount', 'currency'], parties: ['fromId', 'toId'] },
     perKey: ['distinctFrom'],
     peopleNamed: ({ fromId, toId }) => [fromId, toId],
+    admitsGuests: true,
   }),
   guests: sharedKind({
     schema: guestSchema,
