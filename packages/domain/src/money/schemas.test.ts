@@ -58,6 +58,12 @@ describe('the tables', () => {
     expect(currencyName('KRW')).toBe('South Korean Won');
   });
 
+  it('list ISO’s funds, after the currencies that they are named for', () => {
+    expect(['USN', 'UYI', 'XAD', 'CLF'].map(isCurrency)).toEqual([true, true, true, false]);
+    expect(minorDigits('UYI')).toBe(0);
+    expect(currencyCodes.filter((code) => currencyName(code).includes('Euro'))).toEqual(['EUR', 'CHE']);
+  });
+
   it('give every region a currency that can be chosen', () => {
     expect(['KR', 'bg', 'AQ', null].map(regionCurrency)).toEqual(['KRW', 'EUR', 'USD', 'USD']);
     expect(Object.values(regionCurrencies).filter((code) => !isCurrency(code))).toEqual([]);
