@@ -5,7 +5,9 @@ import { ledgerCsv } from './ledgerCsv';
 
 export async function exportLedger(tripId: string): Promise<void> {
   const books = await readBooks(tripId);
-  if (books?.expenses.some(({ deleted }) => !deleted))
+  if (books?.state !== 'ready')
+    showToast({ message: 'The expenses have not all arrived yet. Connect, then try again.' });
+  else if (books.expenses.some(({ deleted }) => !deleted))
     shareAsFile({ title: `${books.trip.name} expenses`, type: 'csv', text: ledgerCsv(books) });
   else showToast({ message: 'No expenses to export yet' });
 }

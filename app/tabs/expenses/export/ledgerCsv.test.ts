@@ -48,6 +48,13 @@ test('Korean, commas, quotes and line breaks survive', () => {
   expect(rowsOf({ expenses })[0]).toMatchObject({ Title: '국밥, "특"', Note: 'one\ntwo' });
 });
 
+test.each([';', '\t'])('a spreadsheet that splits at %j finds no formula', (delimiter) => {
+  const expenses = [anExpense({ title: `Taxi${delimiter}=1+1${delimiter}`, note: 'Tip\n=2+2\n' })];
+  const csv = csvOf({ expenses });
+  expect(csv.split(new RegExp(`[${delimiter}\n]`)).filter((cell) => cell.startsWith('='))).toEqual([]);
+  expect(csv).toContain(`,"Taxi${delimiter}`);
+});
+
 test('a guest whose place was taken is that member', () => {
   const expenses = [anExpense({ payerId: 'gil', shares: { gil: 1, ben: 1, ana: 1 } })];
   const [row] = rowsOf({ expenses, guests: [{ ...aGuest('gil', 'ben'), name: 'Gil' }] });

@@ -12,8 +12,14 @@ import type { TripBooks } from '../../../data/books';
 /** Without it, Excel reads the file in the computer's own legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
 
+/** Where the decimal mark is a comma, Excel starts a cell after any semicolon or line break, quoted or not. */
+const FORMULA_START = /(^|[;\t\r\n])(?= *[=+\-@＝＋－＠])/g;
+
 /** Keeps a spreadsheet from running what someone wrote. papaparse's own guard would turn "-5" into text as well. */
-const asText = (written: string) => (/^\s*[=+\-@＝＋－＠]/.test(written) ? `'${written}` : written);
+const asText = (written: string) => written.replace(FORMULA_START, "$1'");
+
+/** Some spreadsheets split at these as well as at commas. */
+const holdsSeparator = (cell: string) => /[;\t]/.test(cell);
 
 const sums = {
   paid: 'Paid',
@@ -69,5 +75,7 @@ export function ledgerCsv(books: Omit<TripBooks, 'state'>): string {
     ...columns.map((column) => (column === 'Title' ? label : '')),
     ...balances.map((balance) => balance[sum as keyof typeof sums]),
   ]);
-  return BYTE_ORDER_MARK + unparse([header, ...rows, header.map(() => ''), ...footer]);
+  return (
+    BYTE_ORDER_MARK + unparse([header, ...rows, header.map(() => ''), ...footer], { quotes: holdsSeparator })
+  );
 }
