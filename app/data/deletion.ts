@@ -10,14 +10,16 @@ import { account } from './runtime';
 /** The record whose Undo was tapped last, for its list to slide it back in. */
 export const lastUndone = createStore(() => ({ recordId: '' }));
 
-/** Brings a record back: unseen by others while its deletion is still held, and as a change of its own after that. */
+/** Brings a record back: unseen by others while its deletion is still held, and as a change of its own once anyone's is sent. */
 export async function restoreRecord(
   collection: SharedCollection,
   tripId: string,
   recordId: string,
 ): Promise<void> {
-  const wasHeld = await account().engine.undo({ collection, tripId, recordId });
-  if (!wasHeld) await setDeleted(collection, tripId, recordId, false);
+  const { engine } = account();
+  await engine.undo({ collection, tripId, recordId });
+  if (engine.find({ collection, tripId }, recordId)?.deleted !== false)
+    await setDeleted(collection, tripId, recordId, false);
 }
 
 /** Deletes a record on this device at once, and for the group when its Undo toast has run out. */

@@ -1,5 +1,13 @@
 import type { Locator } from '@playwright/test';
-import { expenseRow, logExpense, seedGroup, storedLedger, swipeAndDelete, tripTotal } from './steps/expenses';
+import {
+  expenseRow,
+  logExpense,
+  pauseUndoTime,
+  seedGroup,
+  storedLedger,
+  swipeAndDelete,
+  tripTotal,
+} from './steps/expenses';
 import { fromTripMenu } from './steps/trips';
 import { expect, expectAccessible, seed, stored, swipe, test, touch } from './support';
 
@@ -14,7 +22,7 @@ const slide = (row: Locator) =>
     ),
   );
 
-test('a row follows the finger, opens alone, and shuts on a tap or a scroll', { tag }, async ({ person }) => {
+test('a row follows the finger, opens alone, and shuts when left alone', { tag }, async ({ person }) => {
   const { users, trip } = await seedGroup(['Mina', 'Jonas']);
   await seed.expenses(
     trip,
@@ -48,6 +56,10 @@ test('a row follows the finger, opens alone, and shuts on a tap or a scroll', { 
     await expect(second).toBeVisible();
     await open(second);
   }
+  await mina.tab('Checklist').tap();
+  await mina.tab('Expenses').tap();
+  await expect.poll(() => slide(second)).toBe(0);
+  await open(second);
   await swipe(second, { y: -60 });
   await expect(mina.button('Delete')).toBeHidden();
 
@@ -89,6 +101,7 @@ test('a row follows the finger, opens alone, and shuts on a tap or a scroll', { 
     await expect(last).toBeInViewport();
     await open(last);
   });
+  await expect.poll(() => storedLedger(trip)).toHaveLength(39);
 });
 
 test('Undo restores the newest deletion first, unseen by the others', { tag }, async ({ person }) => {
@@ -102,6 +115,7 @@ test('Undo restores the newest deletion first, unseen by the others', { tag }, a
   const [mina, jonas] = await Promise.all(users.map((user) => person(user)));
   await Promise.all([mina, jonas].map((phone) => phone.openTrip(trip, 'Expenses')));
 
+  const endUndoTime = await pauseUndoTime(mina);
   await swipeAndDelete(expenseRow(mina, 'Ten'));
   await swipeAndDelete(expenseRow(mina, 'Twenty'));
   await expect(tripTotal(mina)).toHaveText('30 KRW');
@@ -110,6 +124,10 @@ test('Undo restores the newest deletion first, unseen by the others', { tag }, a
   await mina.tab('Expenses').tap();
   await expect.poll(() => slide(expenseRow(mina, 'Twenty'))).toBe(0);
   await expect(tripTotal(mina)).toHaveText('50 KRW');
+  await expect(mina.page.getByTestId('toast')).toContainText('Deleted “Ten”');
+  expect(await storedLedger(trip)).toHaveLength(3);
+  await endUndoTime();
+  await expect(mina.button('Undo')).toBeHidden();
   await expect(tripTotal(jonas)).toHaveText('50 KRW');
   expect(await storedAs(twenty)).toMatchObject({ deleted: false, rev: twenty.rev });
 
@@ -131,6 +149,18 @@ test('Undo restores the newest deletion first, unseen by the others', { tag }, a
     await expect(jonas.text('Nothing deleted')).toBeVisible();
     await expect(tripTotal(mina)).toHaveText('60 KRW');
   });
+
+  await test.step('Undo works though someone else deleted the expense too', async () => {
+    await swipeAndDelete(expenseRow(mina, 'Twenty'));
+    await seed.expenses(trip, [
+      { ...twenty, deleted: true, deletedBy: jonas.id, rev: twenty.rev + 1 },
+      { title: 'Tea', amount: '3' },
+    ]);
+    await expect(tripTotal(mina)).toHaveText('43 KRW');
+    await mina.button('Undo').tap();
+    await expect(tripTotal(mina)).toHaveText('63 KRW');
+    await expect.poll(() => storedAs(twenty)).toMatchObject({ deleted: false });
+  });
 });
 
 test(
@@ -144,6 +174,7 @@ test(
     await expect(tripTotal(mina)).toHaveText('10,000 KRW');
 
     await mina.goOffline();
+    await pauseUndoTime(mina);
     await swipeAndDelete(expenseRow(mina, 'Hotel'));
     await expect(mina.text('No expenses yet')).toBeVisible();
     await mina.button('Undo').tap();

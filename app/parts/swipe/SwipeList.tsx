@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useEffect, useMemo, useState } from 'react';
+import { type Ref, useEffect, useImperativeHandle, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
@@ -17,14 +17,19 @@ interface Keyed {
   type: string;
 }
 
+export interface OpenRow {
+  shut: () => void;
+}
+
 const keyOf = ({ key }: Keyed) => key;
 const typeOf = ({ type }: Keyed) => type;
 
 /** A list whose `SwipeRow`s slide aside to show Delete. One gesture serves them all, which keeps a row cheap. */
 export function SwipeList<Item extends Keyed>({
   data,
+  openRowRef,
   ...list
-}: FlashListProps<Item> & { data: readonly Item[] }) {
+}: FlashListProps<Item> & { data: readonly Item[]; openRowRef?: Ref<OpenRow> }) {
   const swipe = useSwipeMotion();
   const [controls] = useState(() => createSwipeControls(swipe));
   const { openKey, isFolding } = useStore(controls.state);
@@ -32,6 +37,7 @@ export function SwipeList<Item extends Keyed>({
   const rows = useHeld(data, isFolding);
   const isOpen = openKey !== '' && !isFolding;
   const gesture = useMemo(() => swipeGesture(swipe, isOpen, controls), [swipe, isOpen, controls]);
+  useImperativeHandle(openRowRef, () => controls, [controls]);
 
   useEffect(() => {
     if (isFolding) return;

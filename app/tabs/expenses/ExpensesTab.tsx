@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { memo, useCallback, useDeferredValue } from 'react';
+import { memo, type Ref, useCallback, useDeferredValue, useRef } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingButton, useFloatingButtonClearance } from '../../components/FloatingButton';
@@ -11,7 +12,7 @@ import { useUserId } from '../../data/stores';
 import { dayLabel } from '../../locale/dates';
 import { rootNavigation } from '../../navigation/rootNavigation';
 import type { TabProps } from '../../navigation/routes';
-import { SwipeList } from '../../parts/swipe/SwipeList';
+import { type OpenRow, SwipeList } from '../../parts/swipe/SwipeList';
 import { space } from '../../theme/metrics';
 import { EntryRow } from './EntryRow';
 import { FilterNote } from './ledger/FilterNote';
@@ -23,10 +24,13 @@ import { money } from './wording';
 
 /** While hidden it keeps what it last showed, and adds nothing up. */
 export function ExpensesTab({ tripId, isActive }: TabProps) {
-  return <Ledger books={useHeld(useBooks(tripId), !isActive)} />;
+  const openRowRef = useRef<OpenRow>(null);
+  // Nobody should come back to a Delete button under their thumb.
+  useFocusEffect(useCallback(() => (isActive ? () => openRowRef.current?.shut() : undefined), [isActive]));
+  return <Ledger books={useHeld(useBooks(tripId), !isActive)} openRowRef={openRowRef} />;
 }
 
-const Ledger = memo(function Ledger({ books }: { books: TripBooks }) {
+const Ledger = memo(function Ledger({ books, openRowRef }: { books: TripBooks; openRowRef: Ref<OpenRow> }) {
   const { trip } = books;
   const tripId = trip.id;
   const people = usePeopleOf(trip, books.guests);
@@ -67,7 +71,7 @@ const Ledger = memo(function Ledger({ books }: { books: TripBooks }) {
           <SwipeList
             data={rows}
             renderItem={drawRow}
-
+            openRowRef={openRowRef}
             contentContainerStyle={{ paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom }}
             ListHeaderComponent={
               <>

@@ -136,7 +136,6 @@ export function BalancesScreen({ navigation, route }: ScreenProps<'Balances'>) {
           <SwipeList
             data={rows}
             renderItem={drawRow}
-
             contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom }}
           />
         )}
