@@ -12,8 +12,8 @@ export interface RecordEditor<C extends SharedCollection> {
   current: RecordOf<C> | undefined;
   /** What the form starts from, to be laid over its defaults. */
   startingValues: Partial<FieldsOf<C>>;
-  /** Saving a record that was deleted meanwhile brings it back, so that no typing is lost. */
-  save: (fields: NewFields<C>) => Promise<void>;
+  /** Sends what differs from `base`, by default `opened`. A record deleted meanwhile comes back, so no typing is lost. */
+  save: (fields: NewFields<C>, base?: RecordOf<C>) => Promise<void>;
 }
 
 export function useRecordEditor<C extends SharedCollection>(
@@ -25,9 +25,9 @@ export function useRecordEditor<C extends SharedCollection>(
   const latest = useViewOf(collection, tripId, ({ records }) => records.find((record) => record.id === id));
   const [opened] = useState(latest);
 
-  const save = (fields: NewFields<C>) => {
-    if (!opened) return createRecords(collection, tripId, [{ ...fields, id }]);
-    const before = { ...opened, deleted: latest?.deleted ?? false };
+  const save = (fields: NewFields<C>, base = opened) => {
+    if (!base) return createRecords(collection, tripId, [{ ...fields, id }]);
+    const before = { ...base, deleted: latest?.deleted ?? false };
     const after = { ...(fields as FieldsOf<C>), deleted: false };
     return updateRecords(collection, tripId, [{ before, after }]);
   };

@@ -5,6 +5,7 @@ import {
   markPaid,
   openSplit,
   ownBalance,
+  pauseUndoTime,
   saveEditor,
   seedGroup,
   suggestions,
@@ -52,6 +53,9 @@ test(
       await priya.button('Done').tap();
       await fillExpense(priya, { amount: '6000' });
       await priya.button('Save').tap();
+      await expect(priya.text('1,000 JPY left to assign')).toBeInViewport();
+      await priya.button('Dismiss').tap();
+      await expect(priya.page.getByRole('dialog')).toBeHidden();
       await expect(priya.text('The parts add up to less than the amount')).toBeVisible();
       await fillExpense(priya, { amount: '5000' });
       await saveEditor(priya);
@@ -90,6 +94,7 @@ test(
       await markPaid(priya, 'You pay Mina', '10,000');
       const rest = suggestions(priya).filter({ hasText: 'You pay Mina' });
       await expect(rest).toContainText('100,000 KRW');
+      await pauseUndoTime(priya);
       await swipeAndDelete(priya.page.getByTestId('payment'));
       await expect(rest).toContainText('110,000 KRW');
       await priya.button('Undo').tap();

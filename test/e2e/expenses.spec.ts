@@ -131,13 +131,14 @@ test('a German phone in Seoul and an American one in Honolulu agree', { tag }, a
 
   await test.step('two people edit one expense, and both changes hold', async () => {
     for (const phone of [jonas, theo]) await expenseRow(phone, 'Coffee 1').tap();
-    await fillExpense(theo, { title: 'Beans' });
+    await fillExpense(theo, { title: 'Beans', rate: '0.5' });
     await fillExpense(jonas, { amount: '1.234,56' });
     await saveEditor(jonas);
     await expect(theo.text(/^Jonas just changed this too/)).toBeVisible();
     await expect(theo.text(/^Last changed by Jonas on/)).toBeVisible();
     await saveEditor(theo);
     await expect.poll(() => storedLedger(trip)).toEqual(['Beans 1234.56', 'Coffee 2 7.4']);
+    await expect(expenseRow(jonas, 'Beans')).toContainText('1.234,56 USD617,28 EUR');
   });
 
   const reopened = (await stored.records(trip, 'expenses')).find(({ title }) => title === 'Coffee 2');
@@ -169,12 +170,16 @@ test(
     await expect(tripTotal(mina)).toHaveText('16.45 EUR');
     await expect.poll(async () => (await stored.trip(trip)).currency).toBe('EUR');
 
-    await jonas.goOnline();
-    for (const phone of [mina, jonas]) await expect(tripTotal(phone)).toHaveText('19.95 EUR');
     await expenseRow(jonas, 'Lunch').tap();
+    await jonas.goOnline();
     await expect(understood(jonas)).toHaveText(
       '10.00 USD = 13,500 KRW = 9.45 EUR · By the trip’s rate from KRW',
     );
+    await chooseCurrency(jonas, 'Currency', 'KRW');
+    await expect(jonas.field('Exchange rate')).toHaveValue('');
+    await chooseCurrency(jonas, 'Currency', 'USD');
+    await saveEditor(jonas);
+    for (const phone of [mina, jonas]) await expect(tripTotal(phone)).toHaveText('19.95 EUR');
 
     await test.step('an expense that no rate converts is flagged until it gets one', async () => {
       await mina.button('Leaves out 1 expense that needs a rate').tap();

@@ -22,8 +22,8 @@ export function MoneyInputs({ editing, onDone }: { editing: ExpenseEditing; onDo
   const { control, getValues, record, setCurrency, recheck } = editing;
   const { trip, expenses } = editing.books;
   const [currency, rateCurrency] = useWatch({ control, name: ['currency', 'rateCurrency'] });
-  // As it was on opening: a change meanwhile must not hide a rate that the form still requires.
-  const [tripCurrency] = useState(trip.currency);
+  // An expense that opens in the trip's currency may hold an idle rate to a former one. Any other rate is required.
+  const [withIdleRate] = useState(currency === trip.currency ? currency : null);
   const homeCurrency = useProfile()?.homeCurrency;
   const used = useMemo(() => usedCurrencies(expenses), [expenses]);
   const rate = useRef<TextInput>(null);
@@ -52,7 +52,7 @@ export function MoneyInputs({ editing, onDone }: { editing: ExpenseEditing; onDo
           style={styles.currency}
         />
       </View>
-      {currency !== rateCurrency && currency !== tripCurrency && (
+      {currency !== rateCurrency && currency !== withIdleRate && (
         <ControlledInput
           control={control}
           ref={rate}

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { equalShares, everyoneIn } from '@wayhuddle/domain';
+import { equalShares, everyoneIn, reconcileExpense } from '@wayhuddle/domain';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useLeaveGuard } from '../../../components/hooks/useLeaveGuard';
@@ -31,7 +31,10 @@ export function useExpenseEditor(params: EditorParams<'expenses'>) {
   const { leave } = useLeaveGuard(isDirty || params.draft !== undefined);
 
   const submit = form.handleSubmit(async ({ shares, ...fields }) => {
-    await record.save({ ...fields, shares: shares ?? equalShares(everyoneIn(trip, guests)) });
+    const { opened, current } = record;
+    const typed = { ...fields, shares: shares ?? equalShares(everyoneIn(trip, guests)) };
+    const saved = opened && current ? reconcileExpense(opened, { ...opened, ...typed }, current) : typed;
+    await record.save(saved, current);
     leave();
   });
 

@@ -1,6 +1,7 @@
 import { equalShares, sharesToSave, type Split, splitToEdit } from '@wayhuddle/domain';
-import { type ComponentProps, useState } from 'react';
+import { type ComponentProps, useImperativeHandle, useState } from 'react';
 import { useController } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { SelectInput } from '../../../components/inputs/SelectInput';
 import type { People } from '../../../data/people';
 import type { ExpenseEditing } from '../editor/useExpenseEditor';
@@ -31,7 +32,10 @@ export function SplitInput({
   editing: ExpenseEditing;
 }) {
   const shares = useController({ control, name: 'shares' }).field;
-  const { field: exactAmounts, fieldState } = useController({ control, name: 'exactAmounts' });
+  const {
+    field: { ref: formRef, ...exactAmounts },
+    fieldState,
+  } = useController({ control, name: 'exactAmounts' });
   const [opening, setOpening] = useState<Opening>();
 
   const everyone = people.travellers.map((person) => person.id);
@@ -47,6 +51,14 @@ export function SplitInput({
       people: [...new Set([...people.travellers, ...alsoNamed])],
     });
   }
+
+  // The form focuses its first error. This field is often behind the keyboard, where Save would seem to do nothing.
+  useImperativeHandle(formRef, () => ({
+    focus() {
+      Keyboard.dismiss();
+      if (!opening?.visible) open();
+    },
+  }));
 
   function close(chosen?: Split) {
     setOpening(opening && { ...opening, visible: false });

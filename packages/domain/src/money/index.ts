@@ -10,6 +10,7 @@ export { partsOf } from './parts';
 export { everyoneIn, personBehind } from './people';
 export * from './print';
 export * from './read';
+export * from './reconcile';
 export {
   amountLeft,
   amountSchema,
