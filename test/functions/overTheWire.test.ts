@@ -27,7 +27,7 @@ async function signIn(email = newEmail()) {
 
 test('a mailed code signs a person in', async () => {
   const { id, email } = await signIn();
-  expect(getAuth(app).currentUser.uid).toBe(id);
+  expect(getAuth(app).currentUser).toMatchObject({ uid: id, email: null });
   const withCode = expect.stringContaining(await lastCodeFor(email));
   expect(await mailsTo(email)).toMatchObject([{ subject: withCode, text: withCode, html: withCode }]);
 });
