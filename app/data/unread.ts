@@ -1,7 +1,7 @@
 import { countSentBy, type Message, messagesIn, type Profile, readMarkerAt } from '@wayhuddle/domain';
 import { useCallback } from 'react';
 import { create } from 'zustand';
-import { chatScope } from '../sync/ports';
+import { chatScope, tripsScope } from '../sync/ports';
 import { useOlderMessages } from './chatHistory';
 import { accountIfAny } from './runtime';
 import { useUserId } from './stores';
@@ -73,7 +73,8 @@ export function useUnreadCount(tripId: string): number {
 export function saveReadMarker(tripId: string): void {
   clearTimeout(markerTimers.get(tripId));
   const signedIn = accountIfAny();
-  if (!markerTimers.delete(tripId) || !signedIn) return;
+  // A write to a trip that was just left or lost would be denied, and so announce its loss again.
+  if (!markerTimers.delete(tripId) || !signedIn?.engine.find(tripsScope, tripId)) return;
   const lastReadAt = useSeen.getState()[seenKey(signedIn.userId, tripId)];
   if (lastReadAt === undefined) return;
   // With storage full, the messages merely count as unread again after a restart.
