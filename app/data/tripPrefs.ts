@@ -9,6 +9,7 @@ const prefsSchema = z.object({
   lastTab: z.enum(tripTabs).catch('chat'),
   compactItinerary: z.boolean().catch(false),
   chatDraft: z.string().catch(''),
+  chatReplyToId: z.string().nullable().catch(null),
   checklistDraft: z.string().catch(''),
   /** Late joiners whom the user chose not to include in earlier expenses. */
   leftOutOfEarlier: z.array(z.string()).catch([]),

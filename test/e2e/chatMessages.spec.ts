@@ -1,5 +1,6 @@
-import { message, messages, pickFromMenu, say, searchChat, seedGroup } from './steps/chat';
-import { expect, expectAccessible, longPress, mailsTo, seed, stored, test } from './support';
+import { retraction } from '@wayhuddle/domain';
+import { holdForMenu, message, messages, pickFromMenu, say, searchChat, seedGroup } from './steps/chat';
+import { expect, expectAccessible, mailsTo, seed, stored, test } from './support';
 
 test.describe('a message', { tag: '@chat' }, () => {
   test('is reacted to, pinned and quoted, and deleting it empties all of that', async ({ person }) => {
@@ -9,7 +10,7 @@ test.describe('a message', { tag: '@chat' }, () => {
     await Promise.all([mina.openTrip(trip), jonas.openTrip(trip)]);
     const checkbox = (phone, name) => phone.page.getByRole('checkbox', { name });
 
-    await longPress(jonas.text('Door code 4821'));
+    await holdForMenu(jonas, jonas.text('Door code 4821'));
     await expectAccessible(jonas.page);
     await checkbox(jonas, 'React with 👍').tap();
     await checkbox(mina, '👍 1 reaction').tap();
@@ -36,8 +37,12 @@ test.describe('a message', { tag: '@chat' }, () => {
     await pickFromMenu(mina, 'Door code 4821', 'Delete');
     await mina.button('Delete').tap();
     await expect(mina.text('You deleted a message')).toBeVisible();
+    await holdForMenu(jonas, jonas.page.getByRole('group', { name: 'Message from Mina' }));
     await mina.goOnline();
     await expect(jonas.text('Mina deleted a message')).toBeVisible();
+    await expect(jonas.page.getByRole('dialog')).toBeHidden();
+    await jonas.text('Thanks').tap();
+    await jonas.button('Dismiss').tap();
     for (const phone of [mina, jonas]) {
       await expect(message(phone, 'Thanks')).toContainText('Deleted message');
       await expect(phone.text(/4821/)).toHaveCount(0);
@@ -96,6 +101,16 @@ test.describe('a message', { tag: '@chat' }, () => {
     await expect(mina.text('Report sent. Thank you.')).toBeVisible();
     const mails = await mailsTo('reports@wayhuddle.test');
     expect(mails.find(({ text }) => text.includes(`Rude in ${trip.id}`)).text).toContain(rude.text);
+
+    await test.step('a note outlives the message that it is about', async () => {
+      const [worse] = await seed.messages(trip, [{ text: 'And worse', senderId: jonas.id }]);
+      await pickFromMenu(mina, 'And worse', 'Report');
+      await mina.field('What is wrong? (optional)').fill('He did it again');
+      await seed.messages(trip, [{ ...worse, ...retraction, rev: 2 }]);
+      await expect(mina.text('Jonas deleted a message')).toBeVisible();
+      await expect(mina.field('What is wrong? (optional)')).toHaveValue('He did it again');
+      await mina.button('Dismiss').tap();
+    });
 
     await bubble.tap();
     await mina.button('Block Jonas').tap();

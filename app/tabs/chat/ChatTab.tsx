@@ -1,14 +1,16 @@
-import { useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useBottomInset } from '../../components/hooks/useBottomInset';
 import { usePeopleOf } from '../../data/people';
 import { useUserId } from '../../data/stores';
+import { setTripPrefs } from '../../data/tripPrefs';
 import { useTrip } from '../../data/trips';
 import { useViewOf } from '../../data/views';
 import type { TabProps } from '../../navigation/routes';
 import { space } from '../../theme/metrics';
 import { type Chat, ChatContext, type Destination } from './ChatContext';
+import { useChatRequest } from './chatRequests';
 import { Composer } from './Composer';
 import { Conversation } from './list/Conversation';
 import { PinnedBar } from './PinnedBar';
@@ -24,7 +26,12 @@ export function ChatTab({ tripId, isActive }: TabProps) {
   const input = useRef<TextInput>(null);
   const [visit, setVisit] = useState({ number: 0, destination: 'unread' as Destination });
   const [sheet, setSheet] = useState<OpenSheet>();
-  const [replyToId, setReplyToId] = useState<string | null>(null);
+  // These two cover the conversation, so nothing counts as read while one is open.
+  const [cover, setCover] = useState<'search' | 'pins'>();
+  const showPins = useCallback(() => setCover('pins'), []);
+  const uncover = useCallback(() => setCover(undefined), []);
+  const closeSheet = useCallback(() => setSheet((open) => open && { ...open, name: null }), []);
+  useChatRequest('search', tripId, () => setCover('search'));
 
   const chat = useMemo<Chat>(
     () => ({
@@ -37,7 +44,7 @@ export function ChatTab({ tripId, isActive }: TabProps) {
         setSheet({ name, messageId });
       },
       replyTo(messageId) {
-        setReplyToId(messageId);
+        setTripPrefs(tripId, { chatReplyToId: messageId });
         input.current?.focus();
       },
     }),
@@ -54,7 +61,7 @@ export function ChatTab({ tripId, isActive }: TabProps) {
         keyboardVerticalOffset={space.md - bottomInset}
         style={styles.fill}
       >
-        <PinnedBar />
+        <PinnedBar isOpen={cover === 'pins'} onOpen={showPins} onClose={uncover} />
         <View
           // A browser would turn the end of a long press into a tap on the sheet that it has just opened.
           onTouchEnd={(event) => sheet?.name && event.cancelable && event.preventDefault()}
@@ -64,18 +71,13 @@ export function ChatTab({ tripId, isActive }: TabProps) {
           <Conversation
             key={`${visit.number} ${stage}`}
             destination={visit.destination}
-            isActive={isActive}
+            isActive={isActive && !cover}
           />
         </View>
-        <Composer
-          input={input}
-          isActive={isActive}
-          replyToId={replyToId}
-          onReplyEnd={() => setReplyToId(null)}
-        />
+        <Composer input={input} isActive={isActive} />
       </KeyboardAvoidingView>
-      <SearchSheet />
-      {sheet && <MessageSheets {...sheet} onClose={() => setSheet({ ...sheet, name: null })} />}
+      <SearchSheet isOpen={cover === 'search'} onClose={uncover} />
+      {sheet && <MessageSheets {...sheet} onClose={closeSheet} />}
     </ChatContext>
   );
 }

@@ -32,14 +32,13 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
 interface Props {
   input: RefObject<TextInput | null>;
   isActive: boolean;
-  replyToId: string | null;
-  onReplyEnd: () => void;
 }
 
-export function Composer({ input, isActive, replyToId, onReplyEnd }: Props) {
+export function Composer({ input, isActive }: Props) {
   const styles = useStyles();
   const { tripId } = useChat();
   const draft = useTripPref(tripId, 'chatDraft');
+  const replyToId = useTripPref(tripId, 'chatReplyToId');
   const { length } = draft.trim();
   const isTooLong = length > maxLength.message;
   const canSend = length > 0 && !isTooLong;
@@ -49,8 +48,8 @@ export function Composer({ input, isActive, replyToId, onReplyEnd }: Props) {
     if (Platform.OS === 'web') input.current?.focus();
     await sendMessage(tripId, { text: draft, replyToId });
     const typed = tripPrefs(tripId).chatDraft;
-    if (typed.startsWith(draft)) setTripPrefs(tripId, { chatDraft: typed.slice(draft.length) });
-    onReplyEnd();
+    const chatDraft = typed.startsWith(draft) ? typed.slice(draft.length) : typed;
+    setTripPrefs(tripId, { chatDraft, chatReplyToId: null });
     askChatTo('showEnd', tripId);
   });
 
@@ -67,7 +66,13 @@ export function Composer({ input, isActive, replyToId, onReplyEnd }: Props) {
           <View style={styles.fill}>
             <Quote messageId={replyToId} lead="Replying to " />
           </View>
-          <IconButton icon={X} iconSize={20} tone="muted" label="Cancel reply" onPress={onReplyEnd} />
+          <IconButton
+            icon={X}
+            iconSize={20}
+            tone="muted"
+            label="Cancel reply"
+            onPress={() => setTripPrefs(tripId, { chatReplyToId: null })}
+          />
         </View>
       )}
       <ErrorText message={isTooLong ? TOO_LONG : send.error} />

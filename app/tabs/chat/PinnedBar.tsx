@@ -1,7 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pin from 'lucide-react-native/icons/pin';
-import { memo, useState } from 'react';
-import { View } from 'react-native';
+import { memo } from 'react';
+import { Keyboard, View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Tappable } from '../../components/Tappable';
@@ -12,22 +13,31 @@ import { themedStyles } from '../../theme/themedStyles';
 import { useChat } from './ChatContext';
 import { FoundMessages, HistoryNotice } from './sheets/FoundMessages';
 
-export const PinnedBar = memo(function PinnedBar() {
+interface Props {
+  isOpen: boolean;
+  onOpen: () => void;
+  onClose: () => void;
+}
+
+export const PinnedBar = memo(function PinnedBar({ isOpen, onOpen, onClose }: Props) {
   const styles = useStyles();
   const { tripId, people } = useChat();
   const { pinned, isAwaited } = usePinnedMessages(tripId, people);
-  const [isOpen, setOpen] = useState(false);
-  const close = () => setOpen(false);
   const hasPins = pinned.length > 0 || isAwaited;
-  if (isOpen && !hasPins) close();
-  if (!hasPins) return null;
+  if (!hasPins && !isOpen) return null;
+
+  function open() {
+    Keyboard.dismiss();
+    onOpen();
+  }
+
   return (
     <>
       <Tappable
         feedback="fill"
         aria-label="Pinned messages"
         accessibilityHint={pinned[0]?.text}
-        onPress={() => setOpen(true)}
+        onPress={open}
         style={styles.bar}
       >
         <Icon icon={Pin} size={16} tone="muted" />
@@ -43,9 +53,13 @@ export const PinnedBar = memo(function PinnedBar() {
         )}
         <Icon icon={ChevronRight} size={16} tone="muted" />
       </Tappable>
-      <Sheet visible={isOpen} onClose={close} title="Pinned messages" layout="list">
+      <Sheet visible={isOpen} onClose={onClose} title="Pinned messages" layout="list">
         {isAwaited && <HistoryNotice />}
-        <FoundMessages messages={pinned} onLeave={close} drawText={({ text }) => <Text>{text}</Text>} />
+        {hasPins ? (
+          <FoundMessages messages={pinned} onLeave={onClose} drawText={({ text }) => <Text>{text}</Text>} />
+        ) : (
+          <EmptyState icon={Pin} title="Nothing is pinned" hint="Hold a message to pin it." />
+        )}
       </Sheet>
     </>
   );

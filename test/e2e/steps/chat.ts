@@ -1,4 +1,5 @@
-import { expect, longPress, seed } from '../support';
+import type { Locator } from '@playwright/test';
+import { expect, seed, touch } from '../support';
 import type { Phone } from '../support/phone';
 import { fromTripMenu } from './trips';
 
@@ -38,8 +39,16 @@ export async function expectInOrder(phone: Phone, texts: string[]) {
   await expect.poll(drawnOrder).toEqual(texts);
 }
 
+/** Holds for as long as the menu takes to open, however slow the machine. */
+export async function holdForMenu(phone: Phone, target: Locator) {
+  await target.tap({ trial: true });
+  const finger = await touch(target);
+  await expect(phone.button('Reply')).toBeVisible();
+  await finger.lift();
+}
+
 export async function pickFromMenu(phone: Phone, text: string, action: string) {
-  await longPress(messages(phone).getByText(text, { exact: true }));
+  await messages(phone).getByText(text, { exact: true }).tap();
   await phone.page.getByRole('dialog').getByText(action, { exact: true }).tap();
 }
 

@@ -1,4 +1,5 @@
 import { leadingOptions, tallyReactions, tallyVotes } from '@wayhuddle/domain';
+import { useEffect } from 'react';
 import { MenuSheet } from '../../../components/overlays/MenuSheet';
 import { useMarksByMessage } from '../../../data/marks';
 import { useBlocked } from '../../../data/unread';
@@ -15,7 +16,7 @@ export interface OpenSheet {
   messageId: string;
 }
 
-/** The sheets about one message. They follow it live, and go if it does. */
+/** The sheets about one message. They follow it live, and close if it goes, except a report that is being written. */
 export function MessageSheets({ name, messageId, onClose }: OpenSheet & { onClose: () => void }) {
   const { tripId } = useChat();
   const message = useViewOf('messages', tripId, ({ records }) =>
@@ -23,7 +24,11 @@ export function MessageSheets({ name, messageId, onClose }: OpenSheet & { onClos
   );
   const marks = useMarksByMessage(tripId).get(messageId) ?? [];
   const blocked = useBlocked();
-  if (!message || message.retracted || blocked[message.senderId]) return null;
+  const isGone = !message || (name !== 'report' && (message.retracted || blocked[message.senderId]));
+  useEffect(() => {
+    if (isGone && name) onClose();
+  }, [isGone, name, onClose]);
+  if (isGone) return null;
 
   const votes = message.poll ? tallyVotes(message.poll, marks) : [];
   const leaders = leadingOptions(votes);

@@ -1,6 +1,6 @@
 import { excerptOf, maxLength, type Message, searchMessages } from '@wayhuddle/domain';
 import Search from 'lucide-react-native/icons/search';
-import { memo, useCallback, useDeferredValue, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorText } from '../../../components/inputs/ErrorText';
@@ -13,21 +13,22 @@ import { useView } from '../../../data/views';
 import { countOf } from '../../../locale/words';
 import { space } from '../../../theme/metrics';
 import { useChat } from '../ChatContext';
-import { useChatRequest } from '../chatRequests';
 import { FoundMessages, HistoryNotice } from './FoundMessages';
 
 const onlyTheWholeChat = () => false;
 
+interface Props {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
 /** Keeps its words while closed, so that the next result is a tap away. */
-export const SearchSheet = memo(function SearchSheet() {
-  const [isOpen, setOpen] = useState(false);
+export const SearchSheet = memo(function SearchSheet({ isOpen, onClose }: Props) {
   const [search, setSearch] = useState('');
   const isTooLong = search.trim().length > maxLength.search;
   const sought = useDeferredValue(isTooLong ? '' : search.trim());
-  const close = useCallback(() => setOpen(false), []);
-  useChatRequest('search', useChat().tripId, () => setOpen(true));
   return (
-    <Sheet visible={isOpen} onClose={close} title="Search chat" layout="list">
+    <Sheet visible={isOpen} onClose={onClose} title="Search chat" layout="list">
       <View style={styles.inset}>
         <SearchInput
           label="Search messages"
@@ -38,7 +39,7 @@ export const SearchSheet = memo(function SearchSheet() {
         />
         <ErrorText message={isTooLong ? `Use at most ${maxLength.search} characters` : null} />
       </View>
-      <Results search={sought} onLeave={close} />
+      <Results search={sought} onLeave={onClose} />
     </Sheet>
   );
 });
