@@ -128,6 +128,22 @@ export class SyncEngine {
     );
   }
 
+  /** A message in the chat's view, or an older one that was sought. */
+  findMessage(tripId: string, messageId: string): Message | undefined {
+    return this.replica.findHeld(chatScope(tripId), messageId);
+  }
+
+  /** Gets hold of messages of any age, leaving the view as short as it is. Rejects while they are out of reach. */
+  async seekMessages(tripId: string, ids: readonly string[]): Promise<void> {
+    const shelf = this.replica.local.shelf(chatScope(tripId));
+    for (let isComplete = false; !isComplete;) {
+      isComplete = shelf.historyCursor === null;
+      if (await shelf.seek(ids)) return;
+      if (!this.connection) throw new Error('Not connected yet');
+      await this.connection.history.fetchOlder(tripId);
+    }
+  }
+
   /** Takes in a record that a function returned. */
   adopt(scope: Scope, record: AnyRecord): Promise<void> {
     return this.replica.accept(scope, [record]);

@@ -75,6 +75,13 @@ export class Replica {
     return this.view(scope).records.findLast(({ id }) => id === recordId);
   }
 
+  /** Like `find`, but also among the older messages that were sought. */
+  findHeld<C extends Collection>(scope: Scope<C>, recordId: string): RecordOf<C> | undefined {
+    const record = this.local.shelf(scope).held(recordId);
+    const entries = this.entriesIn(scope).filter((entry) => entry.recordId === recordId);
+    return overlay(scope, record ? [record] : [], entries, this.userId)[0] as RecordOf<C> | undefined;
+  }
+
   /** Entries that the server is not known to have, held ones included. */
   waiting(): Entry[] {
     return this.outbox.entries.filter((entry) => !this.landed.has(entry));

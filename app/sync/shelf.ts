@@ -91,6 +91,30 @@ export class Shelf {
     });
   }
 
+  /** A record from any chunk that has been read, shown or not. */
+  held(recordId: string): AnyRecord | undefined {
+    return this.chunks.reduceRight<AnyRecord | undefined>(
+      (found, { records }) => found ?? records?.find(({ id }) => id === recordId),
+      undefined,
+    );
+  }
+
+  /** Reads only the chunks that name these records, and shows none of them. Says whether all are now held. */
+  seek(ids: readonly string[]): Promise<boolean> {
+    return this.queue(async () => {
+      let missing = ids.filter((id) => !this.held(id));
+      for (const chunk of this.chunks.filter(({ records }) => !records).reverse()) {
+        if (missing.length === 0) break;
+        const [text] = await this.vault.read([this.keyOf(chunk)]);
+        if (text && !missing.some((id) => text.includes(id))) continue;
+        await this.read([chunk]);
+        missing = missing.filter((id) => !chunk.records?.some((record) => record.id === id));
+      }
+      if (missing.length < ids.length) this.events.changed(this.scope);
+      return missing.length === 0;
+    });
+  }
+
   /** Keeps each record unless a newer version is here. */
   put(records: readonly AnyRecord[]): Promise<void> {
     return this.queue(async () => {
