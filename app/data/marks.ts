@@ -9,8 +9,8 @@ import {
   toggled,
 } from '@wayhuddle/domain';
 import pLimit from 'p-limit';
-import { useCallback, useMemo } from 'react';
-import { useOlderMessages } from './chatHistory';
+import { useMemo } from 'react';
+import { useMessages } from './chatHistory';
 import { orStorageFull } from './errors';
 import type { People, Person } from './people';
 import { account } from './runtime';
@@ -62,32 +62,17 @@ const livePins = (marks: readonly Mark[], people: People) =>
 export const pinnersOf = (marks: readonly Mark[], people: People): Person[] =>
   livePins(marks, people).map(({ userId }) => people.get(userId));
 
-function newestFirstAmong(messages: readonly Message[], ids: ReadonlySet<string>): Message[] {
-  const found: Message[] = [];
-  for (let index = messages.length - 1; index >= 0 && found.length < ids.size; index--) {
-    const message = messages[index];
-    if (message && ids.has(message.id)) found.push(message);
-  }
-  return found;
-}
-
 /** Newest first. */
 export function usePinnedMessages(tripId: string, people: People): { pinned: Message[]; isAwaited: boolean } {
   const { records: marks } = useView('marks', tripId);
-  const { records: messages } = useView('messages', tripId);
   const blocked = useBlocked();
   const ids = useMemo(
-    () => new Set(livePins(marks, people).map(({ messageId }) => messageId)),
+    () => [...new Set(livePins(marks, people).map(({ messageId }) => messageId))],
     [marks, people],
   );
-  const holdsAll = useCallback(
-    (all: readonly Message[]) => newestFirstAmong(all, ids).length === ids.size,
-    [ids],
-  );
-  return {
-    pinned: newestFirstAmong(messages, ids).filter(
-      ({ retracted, senderId }) => !retracted && !blocked[senderId],
-    ),
-    isAwaited: useOlderMessages(tripId, holdsAll, 'whenIdle'),
-  };
+  const { found, isAwaited } = useMessages(tripId, ids);
+  const pinned = found
+    .filter(({ retracted, senderId }) => !retracted && !blocked[senderId])
+    .sort((a, b) => b.sentAt - a.sentAt || b.sequence - a.sequence);
+  return { pinned, isAwaited };
 }

@@ -160,7 +160,9 @@ test.describe('reading', { tag: '@chat' }, () => {
   test('a long chat shows its end first, and search reaches its beginning', async ({ person }) => {
     const { users, trip } = await seedGroup();
     const [oldest, ...rest] = history(1000, users[1].id, Date.now() - 30 * DAY_MS);
-    await seed.messages(trip, [{ ...oldest, text: 'Meet at the CAFÉ Onion' }, ...rest]);
+    const seeded = await seed.messages(trip, [{ ...oldest, text: 'Meet at the CAFÉ Onion' }, ...rest]);
+    await seed.marks(trip, [{ messageId: seeded[449].id, userId: users[1].id, pinned: true }]);
+    await seed.messages(trip, [{ text: 'As I said', replyToId: seeded[699].id }]);
     const mina = await person(users[0]);
     await mina.openTrip(trip);
     await expect(message(mina, 'Message 1000')).toBeInViewport();
@@ -179,6 +181,11 @@ test.describe('reading', { tag: '@chat' }, () => {
     });
     await mina.restart();
     await mina.openTrip(trip);
+    await expect(message(mina, 'As I said')).toContainText('Message 700');
+    await expect(mina.button('Pinned messages')).toHaveText('Message 450');
+    await mina.button('Pinned messages').tap();
+    await found.tap();
+    await expect(message(mina, 'Message 450')).toBeInViewport();
     await (await searchChat(mina, 'message 500')).tap();
     await expect(message(mina, 'Message 500')).toBeInViewport();
     await list(mina).hover();

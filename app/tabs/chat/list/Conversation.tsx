@@ -20,14 +20,21 @@ interface Props {
 export const Conversation = memo(function Conversation(props: Props) {
   const { tripId } = useChat();
   const view = useView('messages', tripId);
-  const [isOpen, setOpen] = useState(props.destination !== 'unread' || view.state === 'unfetched');
+  const { destination } = props;
+  // A pin or a quote can lead further back than the view reaches.
+  const holdsDestination = () =>
+    typeof destination === 'string' || view.records.some(({ id }) => id === destination.id);
+  const [isOpen, setOpen] = useState(
+    () => view.state === 'unfetched' || (destination !== 'unread' && holdsDestination()),
+  );
 
   const readUpTo = useReadUpTo(tripId);
-  const reachesLastRead = useCallback(
-    (messages: readonly Message[]) => isOpen || countSentBy(messages, readUpTo) >= FIRST_PAGE,
-    [isOpen, readUpTo],
+  const opensAt = typeof destination === 'string' ? readUpTo : destination.sentAt;
+  const reachesBack = useCallback(
+    (messages: readonly Message[]) => isOpen || countSentBy(messages, opensAt) >= FIRST_PAGE,
+    [isOpen, opensAt],
   );
-  const isAwaited = useOlderMessages(tripId, reachesLastRead);
+  const isAwaited = useOlderMessages(tripId, reachesBack);
   const knowsMarker = useViewOf('members', tripId, ({ state }) => state === 'ready');
   const knowsMarks = useViewOf('marks', tripId, ({ state }) => state !== 'unread');
   const isFetched = view.state === 'ready';
@@ -35,11 +42,12 @@ export const Conversation = memo(function Conversation(props: Props) {
 
   // Each page that arrives earns the server more time.
   const oldestId = view.records[0]?.id;
+  const couldOpen = !isOpen && isFetched && holdsDestination();
   useEffect(() => {
-    if (isOpen || !isFetched) return;
+    if (!couldOpen) return;
     const timer = setTimeout(() => setOpen(true), PATIENCE_MS);
     return () => clearTimeout(timer);
-  }, [isOpen, isFetched, oldestId]);
+  }, [couldOpen, oldestId]);
 
   if (!isOpen) return <Skeleton label="Loading the chat" />;
   return (
