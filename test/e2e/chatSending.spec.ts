@@ -107,8 +107,9 @@ test.describe('sending', { tag: '@chat' }, () => {
     mina.network.restore();
     await expectSent(mina, 'third', UNTIL_FAILED.timeout);
     await expectInOrder(mina, ['landed', 'first', 'third']);
-    await expect(messages(mina)).toHaveCount(3);
-    expect(await storedTexts(trip)).toEqual(['landed', 'first', '', 'third']);
+    // A stalled request can still land, so the deletion may follow the message or take its place.
+    await expect.poll(() => storedTexts(trip), UNTIL_FAILED).toEqual(['landed', 'first', '', 'third']);
+    await expect(mina.text('second')).toBeHidden();
     await expect.poll(() => storedTexts(otherTrip), UNTIL_FAILED).toEqual(['elsewhere']);
   });
 
