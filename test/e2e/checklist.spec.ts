@@ -3,12 +3,13 @@ import {
   checklistProgress,
   chooseForItem,
   expectChecklist,
+  itemHandle,
   itemRow,
   openItem,
   tickBox,
 } from './steps/checklist';
 import { fromTripMenu } from './steps/trips';
-import { expect, expectAccessible, seed, stored, test } from './support';
+import { drag, expect, expectAccessible, seed, stored, test } from './support';
 
 const tag = '@checklist';
 
@@ -56,8 +57,11 @@ test('two members tick, assign and filter', { tag }, async ({ person }) => {
     await jonas.page.getByRole('radio', { name: 'Mine' }).tap();
     await expectChecklist(jonas, ['# General', 'Passport', 'Map']);
     await expect(checklistProgress(jonas)).toHaveText('2/2');
+    // Put back where it was, Passport stays above the hidden Adapter.
+    await drag(itemHandle(jonas, 'Passport'), itemHandle(jonas, 'Map'), { y: -20 });
     await addItems(jonas, ['Camera']);
     await expect(mina.button('Edit Camera, assigned to Jonas')).toBeVisible();
+    await expectChecklist(mina, ['# General', 'Passport', 'Adapter', 'Map', 'Camera']);
   });
 });
 

@@ -87,8 +87,10 @@ test('a starter list that two people pick arrives once', { tag }, async ({ perso
     await phone.openTrip(trip, 'Checklist');
     await expect(phone.button('Add first item')).toBeVisible();
     await phone.goOffline();
+    if (phone === jonas) await phone.button('Add first item').tap();
     await phone.button(/^Overseas/).tap();
     await tickBox(phone, 'Passport').tap();
+    await expect(itemInput(phone)).toBeHidden();
   }
   for (const phone of [mina, jonas]) await phone.goOnline();
   for (const phone of [mina, jonas]) await expect(checklistProgress(phone)).toHaveText('1/12');
@@ -104,7 +106,8 @@ test('a half-typed item outlasts a restart', { tag }, async ({ person }) => {
   const trip = await seed.trip([mina]);
   await mina.openTrip(trip, 'Checklist');
   await mina.button('Add first item').tap();
-  await itemInput(mina).fill('Rain jacket');
+  await startSection(mina, 'Clothes');
+  await mina.field('New item in Clothes').fill('Rain jacket');
   await mina.restart();
   await mina.openTrip(trip);
   await mina.button('Add first item').tap();

@@ -1,4 +1,3 @@
-import { DEFAULT_SECTION, sectionNamed } from '@wayhuddle/domain';
 import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { TabProps } from '../../navigation/routes';
@@ -9,7 +8,6 @@ import { ItemSheets } from './ItemSheets';
 import { KeyboardRoom } from './KeyboardRoom';
 import type { OpenSheet } from './openSheet';
 import { SectionSheets } from './SectionSheets';
-import { startAdding } from './useAdding';
 import { useChecklist } from './useChecklist';
 
 export function ChecklistTab(props: TabProps) {
@@ -27,10 +25,7 @@ export function ChecklistTab(props: TabProps) {
   return (
     <WhenLoaded view={view} what="the checklist">
       {sections.length === 0 ? (
-        <EmptyChecklist
-          tripId={tripId}
-          onAdd={() => startAdding(adding, sectionNamed([], DEFAULT_SECTION))}
-        />
+        <EmptyChecklist tripId={tripId} adding={adding} />
       ) : (
         <ItemList {...list} tripId={tripId} openSheet={openSheet} />
       )}

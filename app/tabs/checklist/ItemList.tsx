@@ -23,6 +23,7 @@ import { ProgressHeader } from './ProgressHeader';
 import { LIST_MARGIN, TOAST_ROOM } from './rowMetrics';
 import type { ItemRow, Row } from './rows';
 import { SectionTitle } from './SectionTitle';
+import { StarterLists } from './StarterLists';
 import type { Checklist } from './useChecklist';
 import { useInputInSight } from './useInputInSight';
 import { useItemDrag } from './useItemDrag';
@@ -44,7 +45,7 @@ export const ItemList = memo(function ItemList({ tripId, rows, adding, openSheet
   const people = usePeople(tripId);
   const paddingBottom = useBottomInset() + TOAST_ROOM;
   const [list, setList] = useState<List | null>(null);
-  const { gesture, lifted, isDragging, ...dragPlaces } = useItemDrag(tripId, list);
+  const { gesture, lifted, isDragging, locateHandles, ...dragPlaces } = useItemDrag(tripId, list);
   const { onResize } = useInputInSight(list, rows, adding);
 
   const actions = useMemo<ItemActions>(
@@ -113,6 +114,8 @@ export const ItemList = memo(function ItemList({ tripId, rows, adding, openSheet
           keyExtractor={keyOf}
           getItemType={typeOf}
           maintainVisibleContentPosition={UNANCHORED}
+          onScroll={locateHandles}
+          onCommitLayoutEffect={locateHandles}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingHorizontal: LIST_MARGIN, paddingBottom }}
           ListHeaderComponent={<ProgressHeader {...header} />}
@@ -122,13 +125,18 @@ export const ItemList = memo(function ItemList({ tripId, rows, adding, openSheet
             </Text>
           }
           ListFooterComponent={
-            <Button
-              variant="secondary"
-              label="New section"
-              icon={ListPlus}
-              onPress={() => openSheet({ type: 'newSection' })}
-              style={styles.newSection}
-            />
+            <>
+              <Button
+                variant="secondary"
+                label="New section"
+                icon={ListPlus}
+                onPress={() => openSheet({ type: 'newSection' })}
+                style={styles.newSection}
+              />
+              {header.progress.total === 0 && !header.isMineOnly && (
+                <StarterLists tripId={tripId} adding={adding} />
+              )}
+            </>
           }
         />
         {lifted && <DragLayer {...dragPlaces}>{drawLine(lifted)}</DragLayer>}

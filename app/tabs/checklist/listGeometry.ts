@@ -3,11 +3,23 @@ import type { Row, Slot } from './rows';
 
 export type List = FlashListRef<Row>;
 
+export interface Edges {
+  top: number;
+  bottom: number;
+}
+
 /** A row's edges, measured from the top of the list's window. The list knows them for unmounted rows too. */
-export function edgesOf(list: List, index: number) {
+export function edgesOf(list: List, index: number): Edges {
   const { y = 0, height = 0 } = list.getLayout(index) ?? {};
   const top = y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
   return { top, bottom: top + height };
+}
+
+export function itemsInSight(list: List): Edges[] {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  return (list.props.data ?? [])
+    .slice(startIndex, endIndex + 1)
+    .flatMap(({ type }, offset) => (type === 'item' ? edgesOf(list, startIndex + offset) : []));
 }
 
 /** The first row in sight that ends below `y`, or else the last in sight. */

@@ -1,5 +1,6 @@
 import { checklistSections, inSectionOrder, isItemFor } from '@wayhuddle/domain';
 import { useMemo, useState } from 'react';
+import { useHeld } from '../../components/hooks/useHeld';
 import { useUserId } from '../../data/stores';
 import { useTrip } from '../../data/trips';
 import { useRecords } from '../../data/views';
@@ -14,9 +15,7 @@ export function useChecklist({ tripId, isActive }: TabProps) {
   const [isMineOnly, setMineOnly] = useState(false);
 
   // A hidden tab catches up when it is shown again.
-  const latest = useRecords('checklist', tripId);
-  const [view, setView] = useState(latest);
-  if (isActive && view !== latest) setView(latest);
+  const view = useHeld(useRecords('checklist', tripId), !isActive);
 
   const sections = useMemo(() => {
     const stored = checklistSections(view.records);

@@ -1,12 +1,13 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { createStore, useStore } from 'zustand';
 import { lightHaptic } from '../../components/haptics';
 import { attempt } from '../../data/attempt';
 import { moveItem } from '../../data/checklist';
 import { THUMB_SIZE } from '../../theme/metrics';
-import { edgesOf, indexAt, type List, slotNear } from './listGeometry';
+import { type Edges, edgesOf, indexAt, itemsInSight, type List, slotNear } from './listGeometry';
 import { LIST_MARGIN } from './rowMetrics';
 import type { ItemRow } from './rows';
 
@@ -31,39 +32,56 @@ export function useItemDrag(tripId: string, list: List | null) {
   const lifted = useStore(hand, (state) => state.lifted);
   const fingerY = useSharedValue(0);
   const lineY = useSharedValue(0);
+  const handles = useSharedValue<Edges[]>([]);
 
-  const gesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .maxPointers(1)
-        .hitSlop({ right: -LIST_MARGIN, width: THUMB_SIZE })
-        .activeOffsetY([-DRAG_FROM, DRAG_FROM])
-        .onBegin(({ y }) => {
-          if (!list) return;
-          const index = indexAt(list, y);
-          const row = list.props.data?.[index];
-          lineY.set(edgesOf(list, index).top);
-          hand.setState({ touched: row?.type === 'item' ? row : undefined });
-        })
-        .onStart(({ y }) => {
-          const { touched } = hand.getState();
-          fingerY.set(y);
-          hand.setState({ lifted: touched });
-          if (touched) lightHaptic();
-        })
-        .onUpdate(({ y }) => fingerY.set(y))
-        .onEnd(({ y }, wasDropped) => {
-          const row = hand.getState().lifted;
-          const target = list && slotNear(list, y);
-          if (!wasDropped || !row || !target) return;
-          lightHaptic();
-          attempt(moveItem(tripId, row.key, target.slot.section, target.slot.item?.id));
-        })
-        // A frame later, so that the click which ends a drag by mouse still finds it going on.
-        .onFinalize(() => requestAnimationFrame(() => hand.setState({ lifted: undefined }))),
-    [tripId, list, hand, fingerY, lineY],
-  );
+  const gesture = useMemo(() => {
+    function touch(y: number) {
+      if (!list) return;
+      const index = indexAt(list, y);
+      const row = list.props.data?.[index];
+      lineY.set(edgesOf(list, index).top);
+      hand.setState({ touched: row?.type === 'item' ? row : undefined });
+    }
+
+    function lift() {
+      hand.setState(({ touched }) => ({ lifted: touched }));
+      lightHaptic();
+    }
+
+    function drop(y: number) {
+      const row = hand.getState().lifted;
+      const slot = list && slotNear(list, y)?.slot;
+      const rows = list?.props.data ?? [];
+      // Put back where it was, it must not pass the items that the filter hides there.
+      if (!row || !slot || rows[rows.indexOf(slot) - 1]?.key === row.key) return;
+      lightHaptic();
+      attempt(moveItem(tripId, row.key, slot.section, slot.item?.id));
+    }
+
+    // A frame later, so that the click which ends a drag by mouse still finds it going on.
+    const letGo = () => requestAnimationFrame(() => hand.setState({ lifted: undefined }));
+
+    return Gesture.Pan()
+      .maxPointers(1)
+      .hitSlop({ right: -LIST_MARGIN, width: THUMB_SIZE })
+      .activeOffsetY([-DRAG_FROM, DRAG_FROM])
+      .onTouchesDown(({ allTouches: [finger] }, manager) => {
+        // Decided on the UI thread, before the drag could take a swipe between handles away from the list.
+        const isOnHandle =
+          finger && handles.get().some(({ top, bottom }) => top <= finger.y && finger.y < bottom);
+        if (isOnHandle) scheduleOnRN(touch, finger.y);
+        else manager.fail();
+      })
+      .onStart(({ y }) => {
+        fingerY.set(y);
+        scheduleOnRN(lift);
+      })
+      .onUpdate(({ y }) => fingerY.set(y))
+      .onEnd(({ y }, wasDropped) => {
+        if (wasDropped) scheduleOnRN(drop, y);
+      })
+      .onFinalize(() => scheduleOnRN(letGo));
+  }, [tripId, list, hand, handles, fingerY, lineY]);
 
   useEffect(() => {
     if (!lifted || !list) return;
@@ -88,5 +106,7 @@ export function useItemDrag(tripId: string, list: List | null) {
   }, [lifted, list, fingerY, lineY]);
 
   const isDragging = useCallback(() => hand.getState().lifted !== undefined, [hand]);
-  return { gesture, lifted, isDragging, fingerY, lineY };
+  /** Call whenever the rows have moved. */
+  const locateHandles = useCallback(() => handles.set(list ? itemsInSight(list) : []), [handles, list]);
+  return { gesture, lifted, isDragging, locateHandles, fingerY, lineY };
 }

@@ -5,7 +5,6 @@ import { attempt } from '../../data/attempt';
 import { addItems, setItemsDeleted } from '../../data/checklist';
 import { describeError } from '../../data/errors';
 import { setTripPrefs, tripPrefs, useTripPref } from '../../data/tripPrefs';
-import { useViewOf, withoutDeleted } from '../../data/views';
 import { countOf } from '../../locale/words';
 import type { Adding } from './useAdding';
 
@@ -23,7 +22,6 @@ const faultOf = (line: string) => checklistItemSchema.shape.text.safeParse(line)
 export function useItemInput({ tripId, section, adding, assigneeId }: ItemInputProps) {
   const { error, isTyping } = useStore(adding);
   const draft = useTripPref(tripId, 'checklistDraft');
-  const isListEmpty = useViewOf('checklist', tripId, (view) => withoutDeleted(view).records.length === 0);
 
   const typed = () => tripPrefs(tripId).checklistDraft;
 
@@ -62,8 +60,8 @@ export function useItemInput({ tripId, section, adding, assigneeId }: ItemInputP
   function onBlur() {
     const now = adding.getState();
     if (now.section?.key !== section.key) return;
-    // A new section stays, so that items can be dragged into it.
-    const stays = typed().trim() !== '' || (section.items.length === 0 && !isListEmpty);
+    // A new section stays, so that it can be renamed and items can be dragged into it.
+    const stays = typed().trim() !== '' || section.items.length === 0;
     adding.setState({ isTyping: false, section: stays ? now.section : null });
   }
 
