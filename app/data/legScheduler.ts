@@ -1,4 +1,11 @@
-import { hopBetween, type LegKnowledge, Refusal, type RouteHop, type Slot } from '@wayhuddle/domain';
+import {
+  hopBetween,
+  type LegKnowledge,
+  Refusal,
+  type RouteHop,
+  type Slot,
+  type Stop,
+} from '@wayhuddle/domain';
 import pTimeout from 'p-timeout';
 
 /** Whoever waits for a place or a travel time hears within ten seconds that there is none. */
@@ -11,7 +18,7 @@ const FIRST_WAIT_MS = 5000;
 const LONGEST_WAIT_MS = 120_000;
 
 interface LegWorld {
-  /** Empty until it is known which legs are stored. The same array for as long as the stops stay the same. */
+  /** Empty until it is known which legs are stored. */
   schedule(): readonly Slot[];
   isStored(legId: string): boolean;
   isOnline(): boolean;
@@ -29,7 +36,7 @@ type DatedRoute = RouteHop & { dayMs: number };
  * time. While the router is down, every missing leg counts as failed, and one request now and then tests it.
  */
 export class LegScheduler {
-  private readonly routesBySchedule = new WeakMap<readonly Slot[], DatedRoute[]>();
+  private readonly pairs = new WeakMap<Stop, { previous?: Stop; route?: DatedRoute }>();
   private readonly inFlight = new Set<string>();
   private readonly retrying = new Set<string>();
   private readonly failures = new Map<string, number>();
@@ -102,15 +109,17 @@ export class LegScheduler {
   }
 
   private routes(): DatedRoute[] {
-    const schedule = this.world.schedule();
-    const routes =
-      this.routesBySchedule.get(schedule) ??
-      schedule.flatMap(({ previous, stop }) => {
-        const hop = hopBetween(previous, stop);
-        return hop.kind === 'route' ? { ...hop, dayMs: Date.parse(stop.date) } : [];
-      });
-    this.routesBySchedule.set(schedule, routes);
-    return routes;
+    return this.world.schedule().flatMap((slot) => this.routeTo(slot) ?? []);
+  }
+
+  /** Worked out once for a pair, so that a change to one stop costs only the pairs around it. */
+  private routeTo({ previous, stop }: Slot): DatedRoute | undefined {
+    const known = this.pairs.get(stop);
+    if (known && known.previous === previous) return known.route;
+    const hop = hopBetween(previous, stop);
+    const route = hop.kind === 'route' ? { ...hop, dayMs: Date.parse(stop.date) } : undefined;
+    this.pairs.set(stop, { previous, route });
+    return route;
   }
 
   private async request(route: RouteHop, afresh: boolean): Promise<void> {

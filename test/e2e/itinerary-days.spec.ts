@@ -20,6 +20,16 @@ const scrollBy = (phone, top: number) =>
 const slidePills = (phone, left: number) =>
   phone.page.getByTestId('day-pills').evaluate((pills, left) => (pills.scrollLeft = left), left);
 
+/** The day's first stop lies right below its header at the top of the list, with no gap and nothing hidden. */
+async function expectDayAtTop(phone, day: number) {
+  await expect.poll(() => topHeaderText(phone)).toContain(`Day ${day} `);
+  const gap = async () => {
+    const { y, height } = await phone.page.getByTestId('stuck-day').boundingBox();
+    return Math.abs((await topOf(stopRow(phone, `${day}a`))) - y - height);
+  };
+  await expect.poll(gap).toBeLessThan(6);
+}
+
 /** Sixty days of four stops each, from "1a" to "60d". Today is day 31. */
 async function longTrip() {
   const user = await seed.user('Mina');
@@ -40,10 +50,10 @@ test('it opens on today, and the day pills jump and follow the scroll', { tag },
   await expect.poll(() => topHeaderText(mina)).toMatch(/^Korea in springDay 31 · .*Today$/);
   await expect(dayPill(mina, 31)).toBeChecked();
   await expect(dayPill(mina, 31)).toBeInViewport({ ratio: 1 });
-  await expect(stopRow(mina, '31a')).toBeInViewport();
+  await expectDayAtTop(mina, 31);
 
   await dayPill(mina, 33).tap();
-  await expect.poll(() => topHeaderText(mina)).toContain('Day 33');
+  await expectDayAtTop(mina, 33);
   await scrollBy(mina, 450);
   await expect.poll(() => topHeaderText(mina)).toContain('Day 34');
   await expect(dayPill(mina, 34)).toBeChecked();
@@ -68,25 +78,29 @@ test('it opens on today, and the day pills jump and follow the scroll', { tag },
 
   await slidePills(mina, 0);
   await dayPill(mina, 2).tap();
-  await expect.poll(() => topHeaderText(mina)).toContain('Day 2 ');
+  await expectDayAtTop(mina, 2);
 
   await seed.stops(trip, [{ title: 'Added above', startTime: '23:00' }]);
   await expect(stopRow(mina, 'Added above')).toBeAttached();
-  await expect.poll(() => topHeaderText(mina)).toContain('Day 2 ');
+  await expectDayAtTop(mina, 2);
 });
 
 test('after a stop is added from the chat, it opens on that stop', { tag }, async ({ person }) => {
   const { user, trip } = await longTrip();
-  await seed.messages(trip, [{ text: 'Night market' }]);
+  await seed.messages(trip, [{ text: 'Night market' }, { text: 'Tea house' }]);
   const mina = await person(user);
   await mina.openTrip(trip);
-  await longPress(mina.text('Night market'));
-  await mina.button('Add to itinerary').tap();
-  await fillStop(mina, { date: addDays(today, 20) });
-  await saveStop(mina);
-  await mina.tab('Itinerary').tap();
-  await expect(stopRow(mina, 'Night market')).toBeInViewport();
-  await expect(dayPill(mina, 51)).toBeChecked();
+  // The second time, the itinerary is already drawn behind the chat.
+  for (const [title, day] of Object.entries({ 'Night market': 51, 'Tea house': 12 })) {
+    await mina.tab('Chat').tap();
+    await longPress(mina.text(title));
+    await mina.button('Add to itinerary').tap();
+    await fillStop(mina, { date: addDays(trip.startDate, day - 1) });
+    await saveStop(mina);
+    await mina.tab('Itinerary').tap();
+    await expect(stopRow(mina, title)).toBeInViewport();
+    await expect(dayPill(mina, day)).toBeChecked();
+  }
 });
 
 test('compact view keeps your place, and is remembered for each trip', { tag }, async ({ person }) => {
@@ -96,11 +110,11 @@ test('compact view keeps your place, and is remembered for each trip', { tag }, 
   const mina = await person(user, { locale: 'en-GB' });
   await mina.openTrip(trip, 'Itinerary');
   await dayPill(mina, 33).tap();
-  await expect.poll(() => topHeaderText(mina)).toContain('Day 33');
+  await expectDayAtTop(mina, 33);
 
   await toggleCompact(mina);
   await expect(stopRow(mina, '33a')).toHaveText('10:0033a');
-  await expect.poll(() => topHeaderText(mina)).toContain('Day 33');
+  await expectDayAtTop(mina, 33);
   await expectAccessible(mina.page);
 
   const nextHeader = mina.page.getByTestId('day').filter({ hasText: 'Day 34' });
@@ -116,7 +130,7 @@ test('compact view keeps your place, and is remembered for each trip', { tag }, 
   await mina.restart();
   await mina.openTrip(trip);
   await expect(stopRow(mina, '31a')).toHaveText('10:0031a');
-  await expect.poll(() => topHeaderText(mina)).toContain('Day 31');
+  await expectDayAtTop(mina, 31);
 });
 
 test('an empty day offers to be planned, and everyone sees the new stop', { tag }, async ({ person }) => {

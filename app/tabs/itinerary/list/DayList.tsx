@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { isWithin, tripDays } from '@wayhuddle/domain';
+import { isWithin, type Slot, tripDays } from '@wayhuddle/domain';
 import { memo, useCallback, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { segmentPosition } from '../../../components/Card';
 import { FloatingButton, useFloatingButtonClearance } from '../../../components/FloatingButton';
 import { useToday } from '../../../components/hooks/useClock';
 import { fillInLegs } from '../../../data/legs';
-import { useSchedule } from '../../../data/schedule';
 import { useTripPref } from '../../../data/tripPrefs';
 import { useTrip } from '../../../data/trips';
 import { NowNext } from '../../../parts/NowNext';
@@ -20,28 +19,38 @@ import { CompactStop, FullStop } from './StopRows';
 import { useListPlace } from './useListPlace';
 
 const keyOf = (row: Row) => row.key;
-const typeOf = (row: Row) => row.type;
 
 const ButtonClearance = () => <View style={{ height: useFloatingButtonClearance() }} />;
 
-export const DayList = memo(function DayList({ tripId }: { tripId: string }) {
+interface Props {
+  tripId: string;
+  schedule: readonly Slot[];
+  /** A stop to bring into sight. */
+  savedId: string | null;
+}
+
+export const DayList = memo(function DayList({ tripId, schedule, savedId }: Props) {
   const navigation = useNavigation();
   const trip = useTrip(tripId);
   const { name, startDate, endDate } = trip;
   const today = useToday();
   const isCompact = useTripPref(tripId, 'compactItinerary');
-  const schedule = useSchedule(tripId);
   const days = useMemo(() => tripDays(startDate, endDate), [startDate, endDate]);
   const { rows, sections, headerIndices } = useMemo(() => layOut(days, schedule), [days, schedule]);
 
   // It opens on today, unless a stop was just added from the chat.
-  const savedId = useJustSaved(({ stopId }) => stopId);
   const [first] = useState(() => {
     const { section = isWithin(trip, today) ? today : startDate } =
       rows.find(({ key }) => key === savedId) ?? {};
     return { section, index: headerIndices[sections.indexOf(section)] };
   });
-  const { listRef, inSight, followScroll, showSection, showStop, toggleCompact } = useListPlace(
+  // The list guesses heights by type. If its guess for the earlier days changed while it opens, it would move the
+  // first day's header away from that day's stops.
+  const typeOf = useCallback(
+    ({ type, section }: Row) => (section < first.section ? `earlier ${type}` : type),
+    [first],
+  );
+  const { listRef, inSight, followScroll, holdTarget, showSection, showStop, toggleCompact } = useListPlace(
     tripId,
     sections,
     first.section,
@@ -115,6 +124,7 @@ export const DayList = memo(function DayList({ tripId }: { tripId: string }) {
         stickyHeaderIndices={headerIndices}
         initialScrollIndex={first.index || undefined}
         onScroll={followScroll}
+        onCommitLayoutEffect={holdTarget}
         // Changing the view redraws every mounted row, so few are kept out of sight.
         drawDistance={150}
         maxItemsInRecyclePool={4}

@@ -27,13 +27,11 @@ function rowAt(list: List, depth: number): number {
 
 export interface Target {
   index: number;
-  viewOffset?: number;
-  viewPosition?: number;
+  viewOffset: number;
 }
 
-/** Never animated: the rows passed on the way would be measured, and that moves the target. */
-export const jump = (list: List, target: Target): void =>
-  void list.scrollToIndex({ ...target, animated: false });
+export const offsetOf = (list: List, { index, viewOffset }: Target): number =>
+  (list.getLayout(index)?.y ?? 0) + list.getFirstItemOffset() + viewOffset;
 
 export const topSection = (list: List): string | undefined => rowsOf(list)[rowAt(list, SLIVER)]?.section;
 
@@ -52,7 +50,7 @@ export function wayToStop(list: List, row: Row): Target | null {
   const [header, stop] = [edgesOf(list, start.index), edgesOf(list, index)];
   const room = list.getWindowSize().height;
   if (stop.bottom > header.height + SLIVER && stop.bottom <= room) return null;
-  return stop.bottom - header.top < room * 0.7 ? start : { index, viewPosition: 0.4 };
+  return stop.bottom - header.top < room * 0.7 ? start : { index, viewOffset: (stop.height - room) * 0.4 };
 }
 
 /** The place to keep around a tapped header: the header itself, or the first stop below it if it is stuck. */

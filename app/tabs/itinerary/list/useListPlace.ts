@@ -4,7 +4,6 @@ import { createStore } from 'zustand';
 import { setTripPrefs, tripPrefs } from '../../../data/tripPrefs';
 import {
   isAtEnd,
-  jump,
   type List,
   placeAt,
   rowsOf,
@@ -13,17 +12,19 @@ import {
   topSection,
   wayToStop,
 } from './positions';
+import { useJump } from './useJump';
 
 /** Which day the list shows, and the ways to move it. The day is a store, so that scrolling redraws only the pills. */
 export function useListPlace(tripId: string, sections: string[], firstSection: string, isCompact: boolean) {
   const listRef = useRef<List>(null);
   const [inSight] = useState(() => createStore(() => firstSection));
   const anchor = useRef<Target>(null);
+  const { jump, holdTarget } = useJump(listRef);
 
   useLayoutEffect(() => {
-    if (listRef.current && anchor.current) jump(listRef.current, anchor.current);
+    if (anchor.current) jump(anchor.current);
     anchor.current = null;
-  }, [isCompact]);
+  }, [isCompact, jump]);
 
   // New trip dates can take away the very day that is shown.
   useEffect(() => {
@@ -41,7 +42,7 @@ export function useListPlace(tripId: string, sections: string[], firstSection: s
 
       showSection: (section: string) => {
         inSight.setState(section);
-        if (listRef.current) jump(listRef.current, startOf(listRef.current, section));
+        if (listRef.current) jump(startOf(listRef.current, section));
       },
 
       showStop: (stopId: string) => {
@@ -50,7 +51,7 @@ export function useListPlace(tripId: string, sections: string[], firstSection: s
         if (!row) return;
         inSight.setState(row.section);
         const target = wayToStop(list, row);
-        if (target) jump(list, target);
+        if (target) jump(target);
       },
 
       toggleCompact: (section: string) => {
@@ -58,7 +59,7 @@ export function useListPlace(tripId: string, sections: string[], firstSection: s
         setTripPrefs(tripId, { compactItinerary: !tripPrefs(tripId).compactItinerary });
       },
     }),
-    [inSight, tripId],
+    [inSight, tripId, jump],
   );
-  return { listRef, inSight, ...moves };
+  return { listRef, inSight, holdTarget, ...moves };
 }
