@@ -54,6 +54,12 @@ function startLabel(stop: Stop, now: number): string {
   return `${stop.date === clockAt(stop, now + DAY_MS).day ? 'Tomorrow' : dayLabel(stop.date)}, ${time}`;
 }
 
+function spanLabel(stop: Stop, now: number): string {
+  if (stop.endTime === null) return `since ${clockLabel(stop.startTime)}`;
+  const endsTomorrow = stop.endsNextDay && stop.date === clockAt(stop, now).day;
+  return `until ${clockLabel(stop.endTime)}${endsTomorrow ? ' tomorrow' : ''}`;
+}
+
 function Outlook({ trip, now, onBanner, onPress }: Omit<Props, 'tripId'> & { trip: Trip; now: number }) {
   const styles = useStyles();
   const { current, next } = nowAndNext(trip, useSchedule(trip.id), now);
@@ -63,16 +69,7 @@ function Outlook({ trip, now, onBanner, onPress }: Omit<Props, 'tripId'> & { tri
   const lines = (
     <>
       {current && (
-        <Line
-          lead="Now: "
-          text={current.title}
-          detail={
-            current.endTime
-              ? `until ${clockLabel(current.endTime)}`
-              : `since ${clockLabel(current.startTime)}`
-          }
-          onBanner={onBanner}
-        />
+        <Line lead="Now: " text={current.title} detail={spanLabel(current, now)} onBanner={onBanner} />
       )}
       {next && (
         <Line lead="Next: " text={next.stop.title} detail={startLabel(next.stop, now)} onBanner={onBanner} />

@@ -1,4 +1,13 @@
-import { deleteStop, editStop, fillStop, saveStop, searchPlaces, stopRow, wayTo } from './steps/itinerary';
+import {
+  deleteStop,
+  editStop,
+  fillStop,
+  pickPlace,
+  saveStop,
+  searchPlaces,
+  stopRow,
+  wayTo,
+} from './steps/itinerary';
 import { at, expect, expectAccessible, near, newId, placeFinder, seed, stored, test } from './support';
 
 const tag = '@itinerary';
@@ -97,6 +106,10 @@ test(
     await expect
       .poll(() => stored.records(trip, 'stops'))
       .toContainEqual(expect.objectContaining(at('Hakata Station')));
+
+    await stopRow(mina, 'Hakata Station').tap();
+    await pickPlace(mina, 'Ohori Park');
+    await expect(mina.field('Title')).toHaveValue('Ohori Park');
   },
 );
 

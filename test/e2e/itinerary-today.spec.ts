@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { addDays } from '@wayhuddle/domain';
 import ICAL from 'ical.js';
-import { editStop, wayTo } from './steps/itinerary';
+import { editStop, saveStop, stopRow, wayTo } from './steps/itinerary';
 import { fromTripMenu } from './steps/trips';
 import { at, expect, expectAccessible, near, router, seed, test } from './support';
 
@@ -51,6 +51,11 @@ test(
     await expect(outlook).toHaveText(plan);
     await editStop(mina, 'Check in', { start: '08:00' });
     await expect(outlook).toHaveText(/^Now: Painted lanesuntil 13:45Next: Ramen19:00$/);
+
+    await stopRow(mina, 'Painted lanes').tap();
+    await mina.text('Ends next day').tap();
+    await saveStop(mina);
+    await expect(outlook).toContainText('until 13:45 tomorrow');
   },
 );
 

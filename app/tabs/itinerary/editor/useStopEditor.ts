@@ -74,9 +74,11 @@ export function useStopEditor(params: EditorParams<'stops'>) {
   });
 
   function setPlace(place: StopPlace) {
+    const { title, placeName: formerName } = form.getValues();
+    const hasOwnTitle = title.trim() !== '' && title !== formerName;
     for (const field of placeFields) form.setValue(field, place[field], { shouldDirty: true });
     const { placeName } = place;
-    if (placeName && placeName.length <= maxLength.stopTitle && form.getValues('title').trim() === '') {
+    if (placeName && placeName.length <= maxLength.stopTitle && !hasOwnTitle) {
       form.setValue('title', placeName, { shouldDirty: true, shouldValidate: true });
     }
   }
