@@ -30,9 +30,6 @@ export interface Target {
   viewOffset: number;
 }
 
-export const offsetOf = (list: List, { index, viewOffset }: Target): number =>
-  (list.getLayout(index)?.y ?? 0) + list.getFirstItemOffset() + viewOffset;
-
 export const topSection = (list: List): string | undefined => rowsOf(list)[rowAt(list, SLIVER)]?.section;
 
 export const isAtEnd = ({ contentOffset, layoutMeasurement, contentSize }: NativeScrollEvent): boolean =>

@@ -1,30 +1,35 @@
 import { type RefObject, useEffect, useMemo, useRef } from 'react';
-import { type List, offsetOf, type Target } from './positions';
+import { type List, rowsOf, type Target } from './positions';
 
 /**
  * Moves a list to a row. Rows above it that are measured on arrival push it away, and the list makes up for that
  * only once the jump is over. Until then `holdTarget` does, after each layout.
  */
 export function useJump(listRef: RefObject<List | null>) {
-  const underWay = useRef<{ target: Target; offset?: number }>(null);
+  const underWay = useRef<{ key?: string; viewOffset: number; offset?: number }>(null);
 
   // In a browser, a jump never ends if an editor covers the list first.
   useEffect(() => () => void (underWay.current = null), []);
 
   return useMemo(
     () => ({
-      jump: (target: Target) => {
-        underWay.current = { target };
-        void listRef.current?.scrollToIndex({ ...target, animated: false }).then(() => {
-          if (underWay.current?.target === target) underWay.current = null;
+      jump: ({ index, viewOffset }: Target) => {
+        const list = listRef.current;
+        if (!list) return;
+        // By key, since a stop can arrive above it meanwhile.
+        const started = (underWay.current = { key: rowsOf(list)[index]?.key, viewOffset });
+        void list.scrollToIndex({ index, viewOffset, animated: false }).then(() => {
+          if (underWay.current === started) underWay.current = null;
         });
       },
 
       holdTarget: () => {
-        if (!listRef.current || !underWay.current) return;
-        const offset = offsetOf(listRef.current, underWay.current.target);
-        if (offset !== underWay.current.offset) listRef.current.scrollToOffset({ offset, animated: false });
-        underWay.current.offset = offset;
+        const [list, held] = [listRef.current, underWay.current];
+        const layout = held && list?.getLayout(rowsOf(list).findIndex(({ key }) => key === held.key));
+        if (!list || !layout) return;
+        const offset = layout.y + list.getFirstItemOffset() + held.viewOffset;
+        if (offset !== held.offset) list.scrollToOffset({ offset, animated: false });
+        held.offset = offset;
       },
     }),
     [listRef],
