@@ -24,7 +24,8 @@ const slidePills = (phone, left: number) =>
 async function expectDayAtTop(phone, day: number) {
   await expect.poll(() => topHeaderText(phone)).toContain(`Day ${day} `);
   const gap = async () => {
-    const { y, height } = await phone.page.getByTestId('stuck-day').boundingBox();
+    const y = await topOf(phone.page.getByTestId('itinerary'));
+    const { height } = await phone.page.getByTestId('stuck-day').boundingBox();
     return Math.abs((await topOf(stopRow(phone, `${day}a`))) - y - height);
   };
   await expect.poll(gap).toBeLessThan(6);
