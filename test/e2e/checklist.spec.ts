@@ -8,6 +8,7 @@ import {
   openItem,
   tickBox,
 } from './steps/checklist';
+import { pauseUndoTime } from './steps/expenses';
 import { fromTripMenu } from './steps/trips';
 import { drag, expect, expectAccessible, seed, stored, test } from './support';
 
@@ -89,6 +90,7 @@ test('changes made apart are both kept', { tag }, async ({ person }) => {
     for (const phone of [mina, jonas]) await expect(tickBox(phone, 'Plug adapter')).toBeChecked();
   });
 
+  const endUndoTime = await pauseUndoTime(mina);
   await test.step('a deletion that is undone, and a save without changes, write nothing', async () => {
     await chooseForItem(mina, 'Map', 'Delete');
     await expect(checklistProgress(mina)).toHaveText('1/1');
@@ -107,6 +109,8 @@ test('changes made apart are both kept', { tag }, async ({ person }) => {
     await jonas.field('Item').fill('Trail\nmap');
     await openItem(mina, 'Map');
     await mina.button('Delete item').tap();
+    await expect(mina.button('Undo')).toBeVisible();
+    await endUndoTime();
     await expect(jonas.text('Mina just deleted this. Saving brings it back.')).toBeVisible();
     await jonas.button('Close').tap();
     await jonas.button('Keep editing').tap();

@@ -7,6 +7,7 @@ import {
   tickBox,
   typeItems,
 } from './steps/checklist';
+import { pauseUndoTime } from './steps/expenses';
 import { fromTripMenu } from './steps/trips';
 import { expect, expectAccessible, seed, stored, test } from './support';
 
@@ -33,6 +34,7 @@ test('items are typed and pasted without leaving the keyboard', { tag }, async (
 
   await test.step('a pasted list loses its bullets, and an overlong line stays in the field', async () => {
     const overlong = 'x'.repeat(121);
+    await pauseUndoTime(mina);
     await paste(mina, `- Tent\r\n\r\n• ${overlong}\n[ ] 1.5 l bottle`);
     await expect(tickBox(mina, 'Tent')).toBeVisible();
     await expect(tickBox(mina, '1.5 l bottle')).toBeVisible();
