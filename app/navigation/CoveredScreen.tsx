@@ -1,10 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Activity, type ReactNode } from 'react';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { Concealable } from '../components/Concealable';
 
-/** A browser hides a covered screen with `display: none`, under which a list would mount every one of its rows. */
+/** In a browser, the stack would take a covered screen's size away. Told that all are see-through, it leaves that to us. */
+export const screenOptions: NativeStackNavigationOptions = {
+  headerShown: false,
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+};
+
 export function CoveredScreen({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
-  if (Platform.OS !== 'web') return children;
-  return <Activity mode={isFocused ? 'visible' : 'hidden'}>{children}</Activity>;
+  return Platform.OS === 'web' ? <Concealable isConcealed={!isFocused}>{children}</Concealable> : children;
 }

@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSession } from '../data/stores';
 import { useViewOf } from '../data/views';
-import { CoveredScreen } from '../navigation/CoveredScreen';
+import { CoveredScreen, screenOptions } from '../navigation/CoveredScreen';
 import { rootNavigation } from '../navigation/rootNavigation';
 import type { Routes } from '../navigation/routes';
 import { useNavigationTheme } from '../navigation/useNavigationTheme';
@@ -42,7 +42,7 @@ export function AppNavigator() {
   return (
     <NavigationContainer ref={rootNavigation} theme={theme} documentTitle={{ enabled: false }}>
       <Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={screenOptions}
         screenLayout={({ children }) => <CoveredScreen>{children}</CoveredScreen>}
       >
         {phase === 'signedOut' ? (

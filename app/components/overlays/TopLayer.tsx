@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -13,8 +13,6 @@ interface Props {
  * closing, and a menu item often does just that: so there it is a plain view on the window.
  */
 export function TopLayer({ label, onClose, children }: Props) {
-  const covered = useCovered();
-  if (covered) return null;
   if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (
     <Modal
@@ -28,15 +26,4 @@ export function TopLayer({ label, onClose, children }: Props) {
       {children}
     </Modal>
   );
-}
-
-/** A hidden `<Activity>` ends effects, but could leave a browser's modal lying over the screen in front. */
-function useCovered(): boolean {
-  const [covered, setCovered] = useState(false);
-  useLayoutEffect(() => {
-    // eslint-disable-next-line react-hooks/set-state-in-effect -- only an effect learns that the Activity is back
-    setCovered(false);
-    return () => setCovered(true);
-  }, []);
-  return covered;
 }

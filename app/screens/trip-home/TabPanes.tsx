@@ -1,33 +1,36 @@
-import { memo, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { memo, startTransition, useEffect, useState } from 'react';
+import { Concealable } from '../../components/Concealable';
 import { useTripPref } from '../../data/tripPrefs';
+import { whenIdle } from '../../data/whenIdle';
 import { type TabProps, type TripTab, tripTabs } from '../../navigation/routes';
 import { tabs } from './tabs';
 
+/** Lets the screen slide in, and a first tap through, before each further tab is drawn. */
+const BREATHER_MS = 400;
+
+/** Draws the active tab, and then the others out of sight, one by one, so that no switch has to wait. */
 export const TabPanes = memo(function TabPanes({ tripId }: { tripId: string }) {
   const active = useTripPref(tripId, 'lastTab');
-  return tripTabs.map((tab) => <Pane key={tab} tab={tab} tripId={tripId} isActive={tab === active} />);
+  const [drawn, setDrawn] = useState([active]);
+  if (!drawn.includes(active)) setDrawn([...drawn, active]);
+
+  const next = tripTabs.find((tab) => !drawn.includes(tab));
+  useEffect(() => {
+    if (!next) return;
+    const draw = () => startTransition(() => setDrawn((earlier) => [...earlier, next]));
+    const timer = setTimeout(() => void whenIdle().then(draw), BREATHER_MS);
+    return () => clearTimeout(timer);
+  }, [next]);
+
+  return tripTabs
+    .filter((tab) => drawn.includes(tab))
+    .map((tab) => <Pane key={tab} tab={tab} tripId={tripId} isActive={tab === active} />);
 });
 
-/** Mounted on its first visit and then kept at full size, since a list with no size would mount all its rows. */
 const Pane = memo(function Pane({ tab, tripId, isActive }: TabProps & { tab: TripTab }) {
-  const [wasVisited, setVisited] = useState(isActive);
-  if (isActive && !wasVisited) setVisited(true);
-  if (!wasVisited) return null;
   return (
-    <View
-      role="tabpanel"
-      aria-label={tabs[tab].label}
-      aria-hidden={!isActive}
-      collapsable={false}
-      style={[StyleSheet.absoluteFill, isActive ? styles.front : styles.hidden]}
-    >
+    <Concealable role="tabpanel" aria-label={tabs[tab].label} isConcealed={!isActive}>
       {tabs[tab].draw({ tripId, isActive })}
-    </View>
+    </Concealable>
   );
-});
-
-const styles = StyleSheet.create({
-  front: { zIndex: 1 },
-  hidden: Platform.select({ web: { visibility: 'hidden' }, default: { opacity: 0, pointerEvents: 'none' } }),
 });

@@ -17,11 +17,10 @@ export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>) {
   const trip = useTrip(tripId);
   const [isMenuOpen, setMenuOpen] = useState(false);
 
-  // Not closed in the effect's clean-up, which in a browser also runs when an editor covers this screen.
   useEffect(() => {
     void setOpenTrip(tripId);
-    return navigation.addListener('beforeRemove', () => void setOpenTrip(null));
-  }, [navigation, tripId]);
+    return () => void setOpenTrip(null);
+  }, [tripId]);
 
   return (
     <Screen

@@ -34,8 +34,6 @@ export function useFollowEnd(
   }
 
   function onScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
-    // A browser reports a covered screen as having no size.
-    if (layoutMeasurement.height === 0) return;
     if (contentSize.height - layoutMeasurement.height - contentOffset.y < NEAR_END) setFollowing(!hasNewer);
     else if (contentOffset.y < last.current.offset || last.current.isAtEnd === null) setFollowing(false);
     last.current.offset = contentOffset.y;
