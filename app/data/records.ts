@@ -1,6 +1,5 @@
 import {
   changesBetween,
-  type Fields,
   type FieldsOf,
   mergeEdit,
   parseOrRefuse,
@@ -73,7 +72,7 @@ export function updateRecords<C extends SharedCollection>(
   const edits = updates
     .map(({ before, after }) => ({
       recordId: before.id,
-      changes: changesBetween(collection, before, after as Fields),
+      changes: changesBetween(collection, before, after),
     }))
     .filter(({ changes }) => Object.keys(changes).length > 0);
   return submitChecked(collection, tripId, edits);

@@ -1,7 +1,14 @@
 import { syncSummary } from './syncSummary';
 
 const summary = (isOnline, collections, isStalled = false) =>
-  syncSummary({ isOnline, waiting: collections.map((collection) => ({ collection, isStalled })) });
+  syncSummary({
+    isOnline,
+    waiting: collections.map((collection) => ({
+      collection,
+      isNewMessage: collection === 'messages',
+      isStalled,
+    })),
+  });
 
 test('says nothing while changes are getting through', () => {
   expect(summary(true, ['messages', 'stops'])).toBeNull();

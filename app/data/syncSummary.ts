@@ -3,7 +3,7 @@ import type { SyncStatus } from '../sync/engine';
 
 /** "2 messages and 1 change", or empty. A read marker is left out, being nothing that the user wrote. */
 export function waitingInWords({ waiting }: SyncStatus): string {
-  const messages = waiting.filter(({ collection }) => collection === 'messages').length;
+  const messages = waiting.filter(({ isNewMessage }) => isNewMessage).length;
   const changes = waiting.filter(({ collection }) => collection !== 'members').length - messages;
   return [messages && countOf(messages, 'message'), changes && countOf(changes, 'change')]
     .filter(Boolean)

@@ -25,8 +25,8 @@ export const useTrips = (): View<'trips'> => useView('trips', '');
 
 export const watchTrips = (onChange: (trips: readonly Trip[]) => void): (() => void) =>
   useViews.subscribe((views, earlier) => {
-    const view = views[pathOf(tripsScope)] as View<'trips'> | undefined;
-    if (view && view !== earlier[pathOf(tripsScope)]) onChange(view.records);
+    const view = views[pathOf(tripsScope)];
+    if (view && view !== earlier[pathOf(tripsScope)]) onChange(view.records as Trip[]);
   });
 
 export const useTripIfAny = (tripId: string | undefined): Trip | undefined =>

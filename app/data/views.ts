@@ -20,7 +20,7 @@ export function useViewOf<C extends Collection, Value>(
     const engine = accountIfAny()?.engine;
     if (engine?.view({ collection, tripId }).state === 'unread') void engine.show({ collection, tripId });
   }, [collection, tripId]);
-  return useViews((views) => select((views[path] ?? unread) as View<C>));
+  return useViews((views) => select(views[path] ?? unread));
 }
 
 /** A collection with waiting changes applied, deleted records included. An unchanged record stays the same object. */

@@ -5,6 +5,7 @@ import type { Notice } from './notices';
 import { type Entry, isSameRecord, type NewEntry, type RecordRef } from './outbox';
 import { chatScope, type Remote, type Scope } from './ports';
 import { Replica, type View } from './replica';
+import { isNewMessage } from './send';
 import type { Vault } from './vault';
 
 export const UNDO_MS = 5000;
@@ -18,7 +19,11 @@ export interface Change extends RecordRef {
 export interface SyncStatus {
   isOnline: boolean;
   /** What the server is not known to have. A stalled entry has been failing for a while, and is still being retried. */
-  waiting: readonly (RecordRef & { held: boolean; isStalled: boolean })[];
+  waiting: readonly (RecordRef & {
+    held: boolean;
+    isNewMessage: boolean;
+    isStalled: boolean;
+  })[];
 }
 
 export interface EngineOptions {
@@ -235,7 +240,14 @@ export class SyncEngine {
     const waiting = this.replica.waiting().map((entry) => {
       const { collection, tripId, recordId, held } = entry;
       const isStalled = this.isOnline && !held && (this.connection?.push.isStalled(entry) ?? false);
-      return { collection, tripId, recordId, held, isStalled };
+      return {
+        collection,
+        tripId,
+        recordId,
+        held,
+        isNewMessage: isNewMessage(entry),
+        isStalled,
+      };
     });
     this.options.onStatus({ isOnline: this.isOnline, waiting });
     this.flushes.forEach((check) => check(failedTripId));

@@ -129,7 +129,7 @@ async function sendUpdate(sender: Sender, entry: Entry): Promise<Outcome[]> {
   return present[0]?.rev === revRead ? refused(entry) : [];
 }
 
-const isNewMessage = ({ collection, initial, changes }: Entry) =>
+export const isNewMessage = ({ collection, initial, changes }: Entry) =>
   collection === 'messages' && initial !== null && isEmpty(changes);
 
 function leadingRun([first, ...rest]: Batch, limit: number, belongs: (entry: Entry) => boolean): Batch {

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { callInputs, Refusal, signInCodeSchema } from '@wayhuddle/domain';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ControlledInput } from '../../components/inputs/ControlledInput';
 import { Text } from '../../components/Text';
@@ -20,6 +21,15 @@ export function CodeStep({ email, onChangeEmail }: Props) {
     defaultValues: { email, code: '' },
   });
   const verify = useAction(handleSubmit(({ code }) => signIn(email, code)));
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
+      onChangeEmail();
+      return true;
+    });
+    return () => backButton.remove();
+  }, [onChangeEmail]);
 
   function onType(text: string) {
     verify.clearError();

@@ -81,7 +81,7 @@ export interface Place {
   timeZone: string;
 }
 
-export interface EditVerdict {
+interface EditVerdict {
   /** Why the edit was refused, in words for its author; null when it was accepted. */
   refusal: string | null;
   record: RecordOf<SharedCollection> | null;

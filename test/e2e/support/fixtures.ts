@@ -3,7 +3,7 @@ import type { Profile } from '@wayhuddle/domain';
 import { seed } from '../../support/seed';
 import { createPhone, type Phone, type PhoneOptions } from './phone';
 
-export type Person = Profile & Phone;
+type Person = Profile & Phone;
 
 interface Fixtures {
   /** Patterns of the errors that a test provokes. Any other page or console error fails it. */

@@ -11,14 +11,6 @@ export { everyoneIn, personBehind } from './people';
 export * from './print';
 export * from './read';
 export * from './reconcile';
-export {
-  amountLeft,
-  amountSchema,
-  checkMoney,
-  checkParties,
-  currencySchema,
-  formerRateSchema,
-  rateSchema,
-} from './schemas';
+export { amountLeft, amountSchema, checkMoney, checkParties, currencySchema } from './schemas';
 export * from './settle';
 export { equalShares, lateJoiners, sharesToSave, type Split, splitToEdit } from './split';

@@ -16,7 +16,9 @@ const boundedText = (limit: number) =>
   z
     .string()
     .trim()
-    .refine((text) => text.length <= limit, { error: () => `Use at most ${limit.toLocaleString('en-US')} characters` });
+    .refine((text) => text.length <= limit, {
+      error: () => `Use at most ${limit.toLocaleString('en-US')} characters`,
+    });
 
 export const requiredText = (limit: number, whenEmpty: string) => boundedText(limit).min(1, whenEmpty);
 

@@ -25,7 +25,7 @@ export const bookkeeping = {
 const shared = { ...bookkeeping, deleted: z.boolean() };
 const sourceMessageId = idSchema.nullable();
 
-export const transitModes = ['train', 'bus', 'flight', 'ferry'] as const;
+const transitModes = ['train', 'bus', 'flight', 'ferry'] as const;
 
 export const stopDetailsSchema = z
   .object({
