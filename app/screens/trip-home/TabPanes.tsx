@@ -5,8 +5,8 @@ import { whenIdle } from '../../data/whenIdle';
 import { type TabProps, type TripTab, tripTabs } from '../../navigation/routes';
 import { tabs } from './tabs';
 
-/** Lets the screen slide in, and a first tap through, before each further tab is drawn. */
-const BREATHER_MS = 400;
+/** Lets taps through before each further tab is drawn. */
+const BREATHER_MS = 150;
 
 /** Draws the active tab, and then the others out of sight, one by one, so that no switch has to wait. */
 export const TabPanes = memo(function TabPanes({ tripId }: { tripId: string }) {

@@ -50,12 +50,8 @@ export const DayList = memo(function DayList({ tripId, schedule, savedId }: Prop
     ({ type, section }: Row) => (section < first.section ? `earlier ${type}` : type),
     [first],
   );
-  const { listRef, inSight, followScroll, holdTarget, showSection, showStop, toggleCompact } = useListPlace(
-    tripId,
-    sections,
-    first.section,
-    isCompact,
-  );
+  const { listRef, inSight, hasJumped, followScroll, holdTarget, showSection, showStop, toggleCompact } =
+    useListPlace(tripId, sections, first.section, isCompact);
 
   useEffect(() => {
     const lookAt = (section: string) => fillInLegs(tripId, section === OUTSIDE ? endDate : section);
@@ -122,7 +118,8 @@ export const DayList = memo(function DayList({ tripId, schedule, savedId }: Prop
         keyExtractor={keyOf}
         getItemType={typeOf}
         stickyHeaderIndices={headerIndices}
-        initialScrollIndex={first.index || undefined}
+        // For its first moments the list keeps returning to this row, which would undo a jump.
+        initialScrollIndex={(!hasJumped && first.index) || undefined}
         onScroll={followScroll}
         onCommitLayoutEffect={holdTarget}
         // Changing the view redraws every mounted row, so few are kept out of sight.

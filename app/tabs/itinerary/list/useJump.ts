@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useMemo, useRef } from 'react';
+import { type RefObject, useMemo, useRef, useState } from 'react';
 import { type List, rowsOf, type Target } from './positions';
 
 /**
@@ -7,15 +7,14 @@ import { type List, rowsOf, type Target } from './positions';
  */
 export function useJump(listRef: RefObject<List | null>) {
   const underWay = useRef<{ key?: string; viewOffset: number; offset?: number }>(null);
+  const [hasJumped, setJumped] = useState(false);
 
-  // In a browser, a jump never ends if an editor covers the list first.
-  useEffect(() => () => void (underWay.current = null), []);
-
-  return useMemo(
+  const moves = useMemo(
     () => ({
       jump: ({ index, viewOffset }: Target) => {
         const list = listRef.current;
         if (!list) return;
+        setJumped(true);
         // By key, since a stop can arrive above it meanwhile.
         const started = (underWay.current = { key: rowsOf(list)[index]?.key, viewOffset });
         void list.scrollToIndex({ index, viewOffset, animated: false }).then(() => {
@@ -34,4 +33,5 @@ export function useJump(listRef: RefObject<List | null>) {
     }),
     [listRef],
   );
+  return { ...moves, hasJumped };
 }

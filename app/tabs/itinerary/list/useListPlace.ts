@@ -19,7 +19,7 @@ export function useListPlace(tripId: string, sections: string[], firstSection: s
   const listRef = useRef<List>(null);
   const [inSight] = useState(() => createStore(() => firstSection));
   const anchor = useRef<Target>(null);
-  const { jump, holdTarget } = useJump(listRef);
+  const { jump, holdTarget, hasJumped } = useJump(listRef);
 
   useLayoutEffect(() => {
     if (anchor.current) jump(anchor.current);
@@ -61,5 +61,5 @@ export function useListPlace(tripId: string, sections: string[], firstSection: s
     }),
     [inSight, tripId, jump],
   );
-  return { listRef, inSight, holdTarget, ...moves };
+  return { listRef, inSight, hasJumped, holdTarget, ...moves };
 }
