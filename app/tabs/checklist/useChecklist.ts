@@ -1,6 +1,6 @@
 import { checklistSections, inSectionOrder, isItemFor } from '@wayhuddle/domain';
 import { useMemo, useState } from 'react';
-import { useHeld } from '../../components/hooks/useHeld';
+import { useWhileActive } from '../../data/useWhileActive';
 import { useUserId } from '../../data/stores';
 import { useTrip } from '../../data/trips';
 import { useRecords } from '../../data/views';
@@ -14,8 +14,7 @@ export function useChecklist({ tripId, isActive }: TabProps) {
   const { adding, addingTo } = useAdding();
   const [isMineOnly, setMineOnly] = useState(false);
 
-  // A hidden tab catches up when it is shown again.
-  const view = useHeld(useRecords('checklist', tripId), !isActive);
+  const view = useWhileActive(useRecords('checklist', tripId), isActive);
 
   const sections = useMemo(() => {
     const stored = checklistSections(view.records);

@@ -4,7 +4,7 @@ import { memo, type Ref, useCallback, useDeferredValue, useRef } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingButton, useFloatingButtonClearance } from '../../components/FloatingButton';
-import { useHeld } from '../../components/hooks/useHeld';
+import { useWhileActive } from '../../data/useWhileActive';
 import { SectionHeading } from '../../components/SectionHeading';
 import { type TripBooks, useBooks } from '../../data/books';
 import { usePeopleOf } from '../../data/people';
@@ -22,12 +22,11 @@ import { type LedgerRow, useLedger } from './ledger/useLedger';
 import { WhenBooksLoaded } from './WhenBooksLoaded';
 import { money } from './wording';
 
-/** While hidden it keeps what it last showed, and adds nothing up. */
 export function ExpensesTab({ tripId, isActive }: TabProps) {
   const openRowRef = useRef<OpenRow>(null);
   // Nobody should come back to a Delete button under their thumb.
   useFocusEffect(useCallback(() => (isActive ? () => openRowRef.current?.shut() : undefined), [isActive]));
-  return <Ledger books={useHeld(useBooks(tripId), !isActive)} openRowRef={openRowRef} />;
+  return <Ledger books={useWhileActive(useBooks(tripId), isActive)} openRowRef={openRowRef} />;
 }
 
 const Ledger = memo(function Ledger({ books, openRowRef }: { books: TripBooks; openRowRef: Ref<OpenRow> }) {

@@ -1,4 +1,5 @@
-import { useHeld } from '../../components/hooks/useHeld';
+import { useMemo } from 'react';
+import { useWhileActive } from '../../data/useWhileActive';
 import { useSchedule } from '../../data/schedule';
 import { useView } from '../../data/views';
 import type { TabProps } from '../../navigation/routes';
@@ -7,12 +8,14 @@ import { useJustSaved } from './justSaved';
 import { DayList } from './list/DayList';
 
 export function ItineraryTab({ tripId, isActive }: TabProps) {
-  // A hidden tab catches up when it is shown again.
-  const schedule = useHeld(useSchedule(tripId), !isActive);
+  const view = useView('stops', tripId);
+  const schedule = useSchedule(tripId);
+  const latest = useMemo(() => ({ ...view, schedule }), [view, schedule]);
+  const shown = useWhileActive(latest, isActive);
   const savedId = useJustSaved(({ stopId }) => (isActive ? stopId : null));
   return (
-    <WhenLoaded view={useView('stops', tripId)} what="the itinerary">
-      <DayList tripId={tripId} schedule={schedule} savedId={savedId} />
+    <WhenLoaded view={shown} what="the itinerary">
+      <DayList tripId={tripId} schedule={shown.schedule} savedId={savedId} />
     </WhenLoaded>
   );
 }
