@@ -3,5 +3,8 @@ import { runCommand } from '../process/command';
 import { run } from '../process/tools';
 
 runCommand(async (args) => {
-  await run('jest', [...args, '--selectProjects', 'server'], { env: await testBackendEnvironment() });
+  // One file at a time: the emulator can fail anyone's write while another file's listeners close.
+  await run('jest', [...args, '--runInBand', '--selectProjects', 'server'], {
+    env: await testBackendEnvironment(),
+  });
 });

@@ -55,6 +55,7 @@ test(
     }
     await createTrip(mina, trip.name, 'KRW');
     await joinWith(jonas, await generateInvite(mina));
+    await expect(jonas.text('Say hello to your group')).toBeVisible();
     await mina.button('Back').tap();
     await planFirstDay(mina);
     await expectTrip(jonas, {
