@@ -52,6 +52,7 @@ export class Connection {
       isInUse: (tripId) => isOpen(tripId) || replica.outbox.entries.some((entry) => entry.tripId === tripId),
       accept: (scope, records) => replica.accept(scope, records),
       loseTrip: (tripId) => replica.loseTrip(tripId),
+      eraseLeftovers: () => replica.eraseLeftovers(),
     });
   }
 

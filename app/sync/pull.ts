@@ -23,6 +23,7 @@ interface PullPorts {
   isInUse(tripId: string): boolean;
   accept(scope: Scope, records: Snapshot['records']): Promise<unknown>;
   loseTrip(tripId: string): Promise<void>;
+  eraseLeftovers(): Promise<void>;
 }
 
 interface Subscription {
@@ -132,12 +133,14 @@ export class Pull {
     if (listener.aborted) return;
     const { local } = this.ports;
     const shelf = local.shelf(scope);
+    const isFirst = shelf.cursor === null;
     await this.ports.accept(scope, records);
     await shelf.advance(isListenedInFull(scope) ? 0 : syncedAt, listener);
 
     const listed = new Set(records.map(({ id }) => id));
     if (scope.collection === 'members') await shelf.remove(({ id }) => !listed.has(id));
     if (scope.collection !== 'trips') return;
+    if (isFirst) await this.ports.eraseLeftovers();
     // The snapshot may predate a trip that was just created or joined, so absence alone proves nothing.
     for (const { id } of local.trips()) if (!listed.has(id)) await this.loseIfShutOut(id, listener);
   }

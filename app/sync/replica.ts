@@ -59,6 +59,11 @@ export class Replica {
     if (count > 0) this.events.notice({ type: 'damaged', count });
     this.touch([profileScope, tripsScope]);
     await this.outbox.release(() => true);
+    await this.eraseLeftovers();
+  }
+
+  /** Finishes erasing trips where a kill cut that short. Only a complete list of trips can tell which they are. */
+  async eraseLeftovers(): Promise<void> {
     if (this.local.shelf(tripsScope).cursor === null) return;
     for (const tripId of this.local.storedTripIds()) {
       if (!this.find(tripsScope, tripId)) await this.local.eraseTrip(tripId);
