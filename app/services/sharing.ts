@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
@@ -29,6 +29,13 @@ export interface SharedFile {
   text: string;
 }
 
+const sharedFolder = () => new Directory(Paths.cache, 'shared');
+
+/** A file outlives its share sheet, since on Android the receiving app may read it later. */
+export function eraseSharedFile(): void {
+  if (Platform.OS !== 'web' && sharedFolder().exists) sharedFolder().delete();
+}
+
 /** Hands a text file to the share sheet, or in a browser downloads it. */
 export async function shareFile({ title, type, text }: SharedFile): Promise<void> {
   const words = title.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? ['Wayhuddle'];
@@ -39,8 +46,9 @@ export async function shareFile({ title, type, text }: SharedFile): Promise<void
     URL.revokeObjectURL(href);
     return;
   }
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  eraseSharedFile();
+  const file = new File(sharedFolder(), name);
+  file.create({ intermediates: true });
   file.write(text);
   await shareAsync(file.uri, fileTypes[type]);
 }
