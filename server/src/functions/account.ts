@@ -47,6 +47,7 @@ async function eraseFromTrip(tripId: string, userId: string) {
   const messages = inTrip(tripId, 'messages').where('senderId', '==', userId).where('retracted', '==', false);
   await overwrite(messages, retraction);
   await overwrite(inTrip(tripId, 'marks').where('userId', '==', userId), emptyMark);
+  await overwrite(inTrip(tripId, 'guests').where('claimedBy', '==', userId), { name: FORMER_MEMBER_NAME });
 }
 
 /** Every step can be repeated, and the sign-in goes last, so an interrupted deletion can be run again. */
