@@ -1,8 +1,8 @@
 // Draws the app's icons and splash from its mark: npx tsx dev/art/draw.ts
-import { execFileSync } from 'node:child_process';
-import path from 'node:path';
 import { chromium } from '@playwright/test';
 import { palettes } from '../../app/theme/palette';
+import { inRepository } from '../paths';
+import { chromiumPath } from '../process/tools';
 
 const { bannerTop, bannerBottom, onDark } = palettes.light;
 
@@ -32,7 +32,7 @@ function drawing(zoom: number, corner: number): string {
 
 async function drawAll(): Promise<void> {
   const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim(),
+    executablePath: chromiumPath(),
     args: ['--disable-background-networking', '--host-resolver-rules=MAP * ~NOTFOUND'],
   });
   try {
@@ -40,7 +40,7 @@ async function drawAll(): Promise<void> {
       const page = await browser.newPage({ viewport: { width: pixels, height: pixels } });
       await page.setContent(drawing(zoom, corner));
       await page.screenshot({
-        path: path.join(__dirname, '../../app/assets', file),
+        path: inRepository('app/assets', file),
         omitBackground: corner > 0,
       });
     }

@@ -19,6 +19,8 @@ export function prerequisite(name: keyof typeof prerequisites): string {
   return found;
 }
 
+export const chromiumPath = (): string => process.env.CHROMIUM_PATH ?? prerequisite('chromium');
+
 interface RunOptions {
   cwd?: string;
   env?: Record<string, string>;

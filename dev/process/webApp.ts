@@ -5,7 +5,7 @@ import { inRepository } from '../paths';
 import { onStop } from './command';
 import { expo } from './expo';
 import { listen } from './listen';
-import { prerequisite } from './tools';
+import { chromiumPath } from './tools';
 
 async function serveWebApp(): Promise<string> {
   const folder = inRepository('dev/app/dist', String(process.pid));
@@ -16,7 +16,7 @@ async function serveWebApp(): Promise<string> {
 
 /** Serves the web build beside a test backend, and gives the environment that leads a browser to both. */
 export async function browserEnvironment(): Promise<Record<string, string>> {
-  const chromium = process.env.CHROMIUM_PATH ?? prerequisite('chromium');
+  const chromium = chromiumPath();
   const [backend, appUrl] = await Promise.all([testBackendEnvironment(), serveWebApp()]);
   return { ...backend, WAYHUDDLE_APP_URL: appUrl, CHROMIUM_PATH: chromium };
 }

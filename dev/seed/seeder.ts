@@ -61,7 +61,7 @@ export function createSeeder({ auth, db }: Admin) {
       createdAt,
       ...fields,
     });
-    await auth.createUser({ uid: profile.id, email: profile.email, emailVerified: true });
+    await auth.createUser({ uid: profile.id });
     await db.doc(`users/${profile.id}`).set(toTopLevelDocument(profile));
     return profile;
   }

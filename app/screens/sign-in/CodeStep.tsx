@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { callInputs, Refusal, signInCodeSchema } from '@wayhuddle/domain';
+import { callInputs, MINUTE_MS, Refusal, SIGN_IN_CODE_LIFE_MS, signInCodeSchema } from '@wayhuddle/domain';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
@@ -50,7 +50,7 @@ export function CodeStep({ email, onChangeEmail }: Props) {
         control={control}
         name="code"
         label="Code"
-        hint={`Sent to ${email}. It works for 10 minutes.`}
+        hint={`Sent to ${email}. It works for ${SIGN_IN_CODE_LIFE_MS / MINUTE_MS} minutes.`}
         error={verify.error}
         large
         autoFocus

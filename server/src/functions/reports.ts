@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, Refusal, type Trip } from '@wayhuddle/domain';
+import { DAY_MS, HOUR_MS, Refusal, type Trip, wordingOf } from '@wayhuddle/domain';
 import { type Report, reportMail } from '../mail/reportMail';
 import type { Mailer } from '../providers/types';
 import { collection, inTrip, keptFor, recordIn, tripDoc } from '../store/documents';
@@ -21,7 +21,7 @@ async function drawUp(trip: Trip, messageId: string, reporterId: string, note: s
     note,
     senderId: message.senderId,
     senderName: trip.people[message.senderId] ?? '',
-    text: [message.text, ...(message.poll?.options ?? [])].join('\n'),
+    text: wordingOf(message),
     createdAt: Date.now(),
     mailed: false,
   };
