@@ -1,21 +1,11 @@
 import { logins } from '../../dev/sample/logins';
 import { seedSample } from '../../dev/sample/seedSample';
-import { say, searchChat } from './steps/chat';
+import { holdForMenu, say, searchChat } from './steps/chat';
 import { openItem } from './steps/checklist';
 import { expenseRow, swipeAndDelete } from './steps/expenses';
 import { searchPlaces, stopRow, toggleCompact } from './steps/itinerary';
 import { createTrip, fromTripMenu, setUpProfile } from './steps/trips';
-import {
-  admin,
-  expect,
-  expectAccessible,
-  lastCodeFor,
-  longPress,
-  newEmail,
-  seed,
-  stored,
-  test,
-} from './support';
+import { admin, expect, expectAccessible, lastCodeFor, newEmail, seed, stored, test } from './support';
 import type { Phone } from './support/phone';
 
 const tag = '@a11y';
@@ -104,7 +94,7 @@ test('every screen of the sample trip passes axe', { tag }, async ({ phone }) =>
   await visit('currencies', mina.button(/^Home currency:/).tap(), 'Dismiss', 'Close', 'Back');
 
   await visit('chat', mina.openTrip({ name: 'Seoul to Fukuoka' }));
-  await visit('message-menu', longPress(mina.text('Who has the adapter?')), 'Dismiss');
+  await visit('message-menu', holdForMenu(mina, mina.text('Who has the adapter?')), 'Dismiss');
   await visit('pins', mina.button(/^Pinned/).tap(), 'Dismiss');
   await visit('search', searchChat(mina, 'dinner'));
   await visit('poll', mina.page.getByTestId('found-message').tap());

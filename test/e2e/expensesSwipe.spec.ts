@@ -9,7 +9,7 @@ import {
   tripTotal,
 } from './steps/expenses';
 import { fromTripMenu } from './steps/trips';
-import { expect, expectAccessible, seed, stored, swipe, test, touch } from './support';
+import { expect, expectAccessible, seed, stored, swipe, test, touch, untilDrawn } from './support';
 
 const tag = '@expenses';
 const OPEN = -88;
@@ -38,6 +38,7 @@ test('a row follows the finger, opens alone, and shuts when left alone', { tag }
 
   const finger = await touch(first);
   await finger.moveBy({ x: -60 });
+  await untilDrawn(mina.page);
   const partWay = await slide(first);
   await finger.moveBy({ x: -60 });
   await expect.poll(() => slide(first)).toBe(partWay - 60);
@@ -187,7 +188,14 @@ test(
     await mina.button('Undo').tap();
     await expect.poll(() => slide(expenseRow(mina, 'Ferry'))).toBe(0);
     await swipeAndDelete(expenseRow(mina, 'Tea'));
-    await swipeAndDelete(expenseRow(mina, 'Hotel'));
+
+    await test.step('Delete takes a tap straight after a flick', async () => {
+      const finger = await touch(expenseRow(mina, 'Hotel'));
+      await finger.moveBy({ x: -150 });
+      await finger.flick();
+      await mina.button('Delete').tap();
+      await expect(expenseRow(mina, 'Hotel')).toBeHidden();
+    });
 
     await mina.restart();
     await mina.openTrip(trip, 'Expenses');

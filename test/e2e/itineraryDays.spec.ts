@@ -1,4 +1,5 @@
 import { addDays, localDay } from '@wayhuddle/domain';
+import { holdForMenu } from './steps/chat';
 import {
   addStop,
   dayPill,
@@ -10,7 +11,7 @@ import {
   topHeaderText,
 } from './steps/itinerary';
 import { fromTripMenu } from './steps/trips';
-import { expect, expectAccessible, longPress, seed, stored, test } from './support';
+import { expect, expectAccessible, seed, stored, test } from './support';
 
 const tag = '@itinerary';
 const today = localDay(Date.now());
@@ -94,7 +95,7 @@ test('after a stop is added from the chat, it opens on that stop', { tag }, asyn
   // The second time, the itinerary is already drawn behind the chat.
   for (const [title, day] of Object.entries({ 'Night market': 51, 'Tea house': 12 })) {
     await mina.tab('Chat').tap();
-    await longPress(mina.text(title));
+    await holdForMenu(mina, mina.text(title));
     await mina.button('Add to itinerary').tap();
     await fillStop(mina, { date: addDays(trip.startDate, day - 1) });
     await saveStop(mina);

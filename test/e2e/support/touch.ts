@@ -2,7 +2,8 @@ import { setTimeout as holdFor } from 'node:timers/promises';
 import type { CDPSession, Locator, Page } from '@playwright/test';
 
 const MOVE_STEPS = 12;
-const LONG_PRESS_MS = 700;
+/** Chromium forgets a finger's speed once it has been still for 80 ms. */
+const STILL_MS = 100;
 
 interface Position {
   x: number;
@@ -15,6 +16,11 @@ const sessions = new WeakMap<Page, CDPSession>();
 export async function endTouchSession(page: Page): Promise<void> {
   await sessions.get(page)?.detach();
   sessions.delete(page);
+}
+
+/** Resolves once the page has drawn its answer to the last input, which can take it a second frame. */
+export async function untilDrawn(page: Page): Promise<void> {
+  await page.evaluate('new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)))');
 }
 
 async function centreOf(target: Locator): Promise<Position> {
@@ -49,7 +55,13 @@ export async function touch(target: Locator) {
       const centre = await centreOf(destination);
       await moveBy({ x: centre.x + x - position.x, y: centre.y + y - position.y });
     },
-    lift: () => send('touchEnd'),
+    /** Stops first. A finger that leaves on the move starts a fling, even where nothing scrolls. */
+    async lift() {
+      await holdFor(STILL_MS);
+      await send('touchEnd');
+    },
+    /** Leaves on the move. Chromium spends the next tap on stopping the fling, and sends no click for it. */
+    flick: () => send('touchEnd'),
   };
 }
 
@@ -59,20 +71,9 @@ export async function swipe(target: Locator, distance: Partial<Position>): Promi
   await finger.lift();
 }
 
-export async function longPress(target: Locator): Promise<void> {
-  const finger = await touch(target);
-  await holdFor(LONG_PRESS_MS);
-  await finger.lift();
-}
-
-/** Drops `source` on the middle of `destination`, or `x` and `y` away from it. */
-export async function drag(
-  source: Locator,
-  destination: Locator,
-  { pressFirst = false, ...offset }: Partial<Position> & { pressFirst?: boolean } = {},
-): Promise<void> {
+/** Drops `source` on the middle of `destination`, or `offset` away from it. */
+export async function drag(source: Locator, destination: Locator, offset?: Partial<Position>): Promise<void> {
   const finger = await touch(source);
-  if (pressFirst) await holdFor(LONG_PRESS_MS);
   await finger.moveTo(destination, offset);
   await finger.lift();
 }
