@@ -1,13 +1,13 @@
 import type { Message } from '@wayhuddle/domain';
 import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { whenIdle } from '../components/whenIdle';
 import { keepTrying } from '../sync/keepTrying';
 import { chatScope } from '../sync/ports';
 import type { View } from '../sync/replica';
 import { accountIfAny } from './runtime';
 import { useIsOnline } from './stores';
 import { useViewOf } from './views';
-import { whenIdle } from './whenIdle';
 
 type Enough = (oldestFirst: readonly Message[]) => boolean;
 

@@ -1,6 +1,7 @@
 import { hopBetween, type Leg, type Stop, type Travel, travelOf } from '@wayhuddle/domain';
 import { useMemo } from 'react';
 import { create } from 'zustand';
+import { whenIdle } from '../components/whenIdle';
 import { pathOf, tripsScope } from '../sync/ports';
 import type { View } from '../sync/replica';
 import { LegScheduler } from './legScheduler';
@@ -9,7 +10,6 @@ import { tripSchedule } from './schedule';
 import { callServer } from './server';
 import { useIsOnline, useSyncStatus, useViews } from './stores';
 import { useViewOf } from './views';
-import { whenIdle } from './whenIdle';
 
 /** By trip. The state is set anew whenever a request changes, which is how chips hear of it. */
 const useSchedulers = create<Partial<Record<string, LegScheduler>>>(() => ({}));

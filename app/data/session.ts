@@ -1,6 +1,7 @@
 import type { Profile } from '@wayhuddle/domain';
 import { dismissDialogs, inform } from '../components/overlays/dialogs';
 import { dismissToasts } from '../components/overlays/toasts';
+import { whenIdle } from '../components/whenIdle';
 import { newId } from '../services/ids';
 import type { Services } from '../services/services';
 import { SyncEngine } from '../sync/engine';
@@ -19,7 +20,6 @@ import {
 import { useSession, useSyncStatus, useViews } from './stores';
 import { waitingInWords } from './syncSummary';
 import { loadTripPrefs } from './tripPrefs';
-import { whenIdle } from './whenIdle';
 
 /** Who is signed in, kept apart from Firebase's own session so that the app can open before Firebase has loaded. */
 const USER_KEY = `${STORAGE_ROOT}/user`;

@@ -9,6 +9,7 @@ import {
   tripSchema,
 } from '@wayhuddle/domain';
 import { useState } from 'react';
+import { whenIdle } from '../components/whenIdle';
 import { newId } from '../services/ids';
 import { pathOf, profileScope, tripsScope } from '../sync/ports';
 import type { View } from '../sync/replica';
@@ -19,7 +20,6 @@ import { account, accountIfAny } from './runtime';
 import { callServer } from './server';
 import { useViews } from './stores';
 import { useView, useViewOf, withoutDeleted } from './views';
-import { whenIdle } from './whenIdle';
 
 export const useTrips = (): View<'trips'> => useView('trips', '');
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { EditorParams } from '../navigation/routes';
 import { newId } from '../services/ids';
 import { createRecords, type NewFields, updateRecords } from './records';
+import { account } from './runtime';
 import { useViewOf } from './views';
 
 export interface RecordEditor<C extends SharedCollection> {
@@ -22,18 +23,22 @@ export function useRecordEditor<C extends SharedCollection>(
 ): RecordEditor<C> {
   // The id is fixed on opening, so saving twice cannot make two records.
   const [id] = useState(() => recordId ?? newId());
-  const latest = useViewOf(collection, tripId, ({ records }) => records.find((record) => record.id === id));
-  const [opened] = useState(latest);
+  const [opened] = useState(() => account().engine.find({ collection, tripId }, id));
+  const current = useViewOf(
+    collection,
+    tripId,
+    ({ records }) => opened && records.find((record) => record.id === id),
+  );
 
   const save = (fields: NewFields<C>, base = opened) => {
     if (!base) return createRecords(collection, tripId, [{ ...fields, id }]);
-    const before = { ...base, deleted: latest?.deleted ?? false };
+    const before = { ...base, deleted: current?.deleted ?? false };
     const after = { ...(fields as FieldsOf<C>), deleted: false };
     return updateRecords(collection, tripId, [{ before, after }]);
   };
   return {
     opened,
-    current: opened && latest,
+    current,
     startingValues: { ...opened, ...draft } as Partial<FieldsOf<C>>,
     save,
   };

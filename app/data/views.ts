@@ -1,5 +1,5 @@
 import type { Collection, RecordOf, SharedCollection } from '@wayhuddle/domain';
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { pathOf } from '../sync/ports';
 import type { View } from '../sync/replica';
 import { accountIfAny } from './runtime';
@@ -26,6 +26,14 @@ export function useViewOf<C extends Collection, Value>(
 /** A collection with waiting changes applied, deleted records included. An unchanged record stays the same object. */
 export const useView = <C extends Collection>(collection: C, tripId: string): View<C> =>
   useViewOf(collection, tripId, (view) => view);
+
+/** A collection as it was once it had loaded, for a screen that need not draw again for every change. */
+export function useFirstView<C extends Collection>(collection: C, tripId: string): View<C> {
+  const [first, setFirst] = useState<View<C>>();
+  const view = useViewOf(collection, tripId, (latest) => first ?? latest);
+  if (!first && view.state === 'ready') setFirst(view);
+  return view;
+}
 
 const liveViews = new WeakMap<object, unknown>();
 

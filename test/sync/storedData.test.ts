@@ -13,7 +13,7 @@ import { openPhone } from './phone';
 // The screens' side of a session, which needs a phone.
 jest.mock('../../app/components/overlays/toasts', () => ({}));
 jest.mock('../../app/data/notices', () => ({}));
-jest.mock('../../app/data/whenIdle', () => ({ whenIdle: () => new Promise(() => undefined) }));
+jest.mock('../../app/components/whenIdle', () => ({ whenIdle: () => new Promise(() => undefined) }));
 jest.mock('../../app/services/ids', () => ({ newId: () => 'next-run' }));
 
 const collections = Object.keys(recordKinds) as Collection[];

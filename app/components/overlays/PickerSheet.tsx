@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
 import { Fragment, useState } from 'react';
@@ -7,6 +6,7 @@ import { space } from '../../theme/metrics';
 import { EmptyState } from '../EmptyState';
 import { Icon } from '../Icon';
 import { SearchInput } from '../inputs/SearchInput';
+import { List } from '../List';
 import { ListRow } from '../ListRow';
 import { SectionHeading } from '../SectionHeading';
 import { pickerRows, type PickerOption, type PinnedGroup } from './pickerRows';
@@ -88,7 +88,7 @@ function Options<Value extends string>({
       {rows.length === 0 ? (
         <EmptyState icon={Search} title="No matches" hint="Check the spelling, or try a shorter word." />
       ) : (
-        <FlashList
+        <List
           // Each search starts at the top of its results.
           key={search}
           data={rows}

@@ -1,11 +1,5 @@
-import { useEffect } from 'react';
-import Animated, {
-  Easing,
-  ReduceMotion,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
+import Animated, { css, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { motion, radius, space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themedStyles';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -40,19 +34,26 @@ export function Toast({ toast }: { toast: LiveToast }) {
   );
 }
 
+const shrink = css.keyframes({ from: { transform: [{ scaleX: 1 }] }, to: { transform: [{ scaleX: 0 }] } });
+
+/** The only sign of how long Undo lasts, so it runs under reduced motion too. */
 function Countdown({ toast: { endsAt, durationMs } }: { toast: LiveToast }) {
   const styles = useStyles();
-  const share = useSharedValue(0);
-  useEffect(() => {
-    const remaining = Math.max(0, endsAt - performance.now());
-    share.set(remaining / durationMs);
-    // The bar is the only sign of how long Undo lasts, so it runs under reduced motion too.
-    share.set(
-      withTiming(0, { duration: remaining, easing: Easing.linear, reduceMotion: ReduceMotion.Never }),
-    );
-  }, [durationMs, endsAt, share]);
-  const shrinking = useAnimatedStyle(() => ({ transform: [{ scaleX: share.get() }] }));
-  return <Animated.View style={[styles.countdown, shrinking]} />;
+  const [spentMs] = useState(() => Math.round(performance.now() - endsAt + durationMs));
+  return (
+    <Animated.View
+      style={[
+        styles.countdown,
+        {
+          animationName: shrink,
+          animationDuration: durationMs,
+          animationDelay: -spentMs,
+          animationTimingFunction: 'linear',
+          animationFillMode: 'forwards',
+        },
+      ]}
+    />
+  );
 }
 
 const useStyles = themedStyles((palette) => ({

@@ -1,15 +1,12 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { type Ref, useEffect, useImperativeHandle, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { useHeld } from '../../components/hooks/useHeld';
+import { List, type ListProps } from '../../components/List';
 import { lastUndone } from '../../data/deletion';
 import { createSwipeControls, SwipeControls } from './swipeControls';
 import { comeToRest, swipeGesture, useSwipeMotion } from './useSwipeMotion';
-
-/** Left on, it would keep a new top row out of sight. */
-const NO_ANCHOR = { disabled: true };
 
 interface Keyed {
   /** Of a row that can be deleted, its record's id. */
@@ -29,7 +26,7 @@ export function SwipeList<Item extends Keyed>({
   data,
   openRowRef,
   ...list
-}: FlashListProps<Item> & { data: readonly Item[]; openRowRef?: Ref<OpenRow> }) {
+}: ListProps<Item> & { data: readonly Item[]; openRowRef?: Ref<OpenRow> }) {
   const swipe = useSwipeMotion();
   const [controls] = useState(() => createSwipeControls(swipe));
   const { openKey, isFolding } = useStore(controls.state);
@@ -59,14 +56,7 @@ export function SwipeList<Item extends Keyed>({
           onLayout={({ nativeEvent }) => swipe.listWidth.set(nativeEvent.layout.width)}
           style={styles.fill}
         >
-          <FlashList
-            {...list}
-            data={rows}
-            keyExtractor={keyOf}
-            getItemType={typeOf}
-            maintainVisibleContentPosition={NO_ANCHOR}
-            onScroll={controls.shut}
-          />
+          <List {...list} data={rows} keyExtractor={keyOf} getItemType={typeOf} onScroll={controls.shut} />
         </View>
       </GestureDetector>
     </SwipeControls>

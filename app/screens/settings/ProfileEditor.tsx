@@ -8,7 +8,7 @@ import { useAction } from '../../parts/useAction';
 
 export function ProfileEditor({ navigation }: ScreenProps<'ProfileEditor'>) {
   const { control, handleSubmit, formState } = useProfileForm();
-  const { leave } = useLeaveGuard(formState.isDirty);
+  const { guard, leave } = useLeaveGuard(control);
   const save = useAction(
     handleSubmit(async (values) => {
       await updateProfile(changesBetween('users', formState.defaultValues ?? {}, values));
@@ -18,6 +18,7 @@ export function ProfileEditor({ navigation }: ScreenProps<'ProfileEditor'>) {
   return (
     <EditorScreen title="Your profile" onClose={navigation.goBack} onSave={save.run} error={save.error}>
       <ProfileFields control={control} />
+      {guard}
     </EditorScreen>
   );
 }

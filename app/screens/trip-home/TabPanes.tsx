@@ -1,7 +1,7 @@
 import { memo, startTransition, useEffect, useState } from 'react';
 import { Concealable } from '../../components/Concealable';
+import { whenIdle } from '../../components/whenIdle';
 import { useTripPref } from '../../data/tripPrefs';
-import { whenIdle } from '../../data/whenIdle';
 import { type TabProps, type TripTab, tripTabs } from '../../navigation/routes';
 import { tabs } from './tabs';
 

@@ -11,7 +11,8 @@ import { SwitchRateInput } from './SwitchRateInput';
 import { useTripEditor } from './useTripEditor';
 
 export function TripEditor(props: ScreenProps<'TripEditor'>) {
-  const { control, opened, homeCurrency, currency, rateFrom, save, setStartDate } = useTripEditor(props);
+  const { control, guard, opened, homeCurrency, currency, rateFrom, save, setStartDate } =
+    useTripEditor(props);
   return (
     <EditorScreen
       title={opened ? 'Edit trip' : 'New trip'}
@@ -72,6 +73,7 @@ export function TripEditor(props: ScreenProps<'TripEditor'>) {
         )}
       />
       {rateFrom && <SwitchRateInput control={control} from={rateFrom} to={currency} />}
+      {guard}
     </EditorScreen>
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Trip } from '@wayhuddle/domain';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Luggage from 'lucide-react-native/icons/luggage';
@@ -10,6 +9,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useToday } from '../../components/hooks/useClock';
 import { IconButton } from '../../components/IconButton';
+import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
@@ -76,12 +76,11 @@ export function TripsScreen({ navigation }: ScreenProps<'Trips'>) {
             hint="Start one and invite your friends, or join theirs with a code."
           />
         ) : (
-          <FlashList
+          <List
             data={[...titled('Upcoming', upcoming), ...titled('Past', past)]}
             renderItem={({ item }) => drawRow(item)}
             keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
             getItemType={(row) => typeof row}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.list}
           />
         )}

@@ -63,7 +63,7 @@ export function useTripEditor({ navigation, route }: ScreenProps<'TripEditor'>) 
     resolver: zodResolver(formSchema),
     defaultValues: { name, startDate, endDate, currency: start.currency ?? homeCurrency ?? 'USD', rate: '' },
   });
-  const { leave } = useLeaveGuard(form.formState.isDirty || draft !== undefined);
+  const { guard, leave } = useLeaveGuard(form.control, draft !== undefined);
   const currency = useWatch({ control: form.control, name: 'currency' });
   const isSwitching = currency !== opened?.currency && currency !== current?.currency;
   const rateFrom = isSwitching && hasMoney ? current?.currency : undefined;
@@ -107,5 +107,5 @@ export function useTripEditor({ navigation, route }: ScreenProps<'TripEditor'>) 
     );
   }
 
-  return { control: form.control, opened, homeCurrency, currency, rateFrom, save, setStartDate };
+  return { control: form.control, guard, opened, homeCurrency, currency, rateFrom, save, setStartDate };
 }

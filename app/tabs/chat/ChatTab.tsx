@@ -13,6 +13,7 @@ import { type Chat, ChatContext, type Destination } from './ChatContext';
 import { useChatRequest } from './chatRequests';
 import { Composer } from './Composer';
 import { Conversation } from './list/Conversation';
+import { useIsWatched } from './list/useIsWatched';
 import { PinnedBar } from './PinnedBar';
 import { MessageSheets, type OpenSheet } from './sheets/MessageSheets';
 import { SearchSheet } from './sheets/SearchSheet';
@@ -28,6 +29,7 @@ export function ChatTab({ tripId, isActive }: TabProps) {
   const [sheet, setSheet] = useState<OpenSheet>();
   // These two cover the conversation, so nothing counts as read while one is open.
   const [cover, setCover] = useState<'search' | 'pins'>();
+  const isWatched = useIsWatched(isActive && !cover);
   const showPins = useCallback(() => setCover('pins'), []);
   const uncover = useCallback(() => setCover(undefined), []);
   const closeSheet = useCallback(() => setSheet((open) => open && { ...open, name: null }), []);
@@ -71,7 +73,7 @@ export function ChatTab({ tripId, isActive }: TabProps) {
           <Conversation
             key={`${visit.number} ${stage}`}
             destination={visit.destination}
-            isActive={isActive && !cover}
+            isWatched={isWatched}
           />
         </View>
         <Composer input={input} isActive={isActive} />

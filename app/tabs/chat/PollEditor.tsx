@@ -20,12 +20,12 @@ import { FEWEST_OPTIONS, pollFormSchema } from './pollForm';
 
 export function PollEditor({ navigation, route }: ScreenProps<'PollEditor'>) {
   const { tripId } = route.params;
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(pollFormSchema),
     defaultValues: { question: '', options: [{ text: '' }, { text: '' }], multiple: false },
   });
   const { fields, append, remove } = useFieldArray({ control, name: 'options' });
-  const { leave } = useLeaveGuard(formState.isDirty);
+  const { guard, leave } = useLeaveGuard(control);
   const hasRoom = fields.length < maxCount.pollOptions;
 
   const send = useAction(
@@ -100,6 +100,7 @@ export function PollEditor({ navigation, route }: ScreenProps<'PollEditor'>) {
           )}
         />
       </Card>
+      {guard}
     </EditorScreen>
   );
 }

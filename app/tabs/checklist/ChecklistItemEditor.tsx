@@ -16,7 +16,7 @@ import { useItemEditor } from './useItemEditor';
 export function ChecklistItemEditor({ navigation, route }: ScreenProps<'ChecklistItemEditor'>) {
   const { tripId } = route.params;
   const people = usePeople(tripId);
-  const { control, editor, start, sections, save, remove } = useItemEditor(route.params);
+  const { control, guard, editor, start, sections, save, remove } = useItemEditor(route.params);
   return (
     <EditorScreen
       title={editor.opened ? 'Edit item' : 'New item'}
@@ -56,6 +56,7 @@ export function ChecklistItemEditor({ navigation, route }: ScreenProps<'Checklis
           </>
         )}
       />
+      {guard}
     </EditorScreen>
   );
 }

@@ -3,6 +3,7 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
+import { CardSegment } from '../../components/Card';
 import { CheckMark } from '../../components/CheckMark';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
@@ -22,7 +23,7 @@ interface Props {
   actions: ItemActions;
 }
 
-export const ItemLine = memo(function ItemLine({ item, isDone, userId, people, actions }: Props) {
+export function ItemLine({ item, isDone, userId, people, actions }: Props) {
   const isTicked = isTickedBy(item, userId);
   const assignee = item.assigneeId && !item.forEveryone ? people.get(item.assigneeId) : null;
   const detail = item.forEveryone ? everyoneSummary(item, people.members) : null;
@@ -65,6 +66,22 @@ export const ItemLine = memo(function ItemLine({ item, isDone, userId, people, a
       </Tappable>
     </View>
   );
+}
+
+export const ListedItem = memo(function ListedItem({
+  isFirst,
+  isLifted,
+  ...line
+}: Props & Record<'isFirst' | 'isLifted', boolean>) {
+  return (
+    <CardSegment
+      testID="checklist-item"
+      position={isFirst ? 'first' : 'middle'}
+      style={isLifted && styles.leftBehind}
+    >
+      <ItemLine {...line} />
+    </CardSegment>
+  );
 });
 
 const styles = StyleSheet.create({
@@ -72,6 +89,7 @@ const styles = StyleSheet.create({
   box: { width: LEADING_WIDTH, alignItems: 'center', justifyContent: 'center' },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: 6 },
   words: { flex: 1 },
+  leftBehind: { opacity: 0.4 },
   done: { textDecorationLine: 'line-through' },
   // Without `touchAction`, a browser scrolls the list in place of the drag.
   handle: { width: THUMB_SIZE, alignItems: 'center', justifyContent: 'center', touchAction: 'none' },

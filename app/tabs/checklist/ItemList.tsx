@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Button } from '../../components/Button';
-import { CardSegment } from '../../components/Card';
 import { lightHaptic } from '../../components/haptics';
 import { useBottomInset } from '../../components/hooks/useBottomInset';
+import { List } from '../../components/List';
 import { Text } from '../../components/Text';
 import { attempt } from '../../data/attempt';
 import { toggleItem } from '../../data/checklist';
@@ -16,8 +15,8 @@ import { useUserId } from '../../data/stores';
 import { space } from '../../theme/metrics';
 import { AddItemButton, AddItemInput } from './AddItemRow';
 import { DragLayer } from './DragLayer';
-import { type ItemActions, ItemLine } from './ItemLine';
-import type { List } from './listGeometry';
+import { type ItemActions, ItemLine, ListedItem } from './ItemLine';
+import type { ListRef } from './listGeometry';
 import type { OpenSheet } from './openSheet';
 import { ProgressHeader } from './ProgressHeader';
 import { LIST_MARGIN, TOAST_ROOM } from './rowMetrics';
@@ -36,15 +35,12 @@ interface Props extends Omit<Checklist, 'view' | 'sections'> {
 const keyOf = ({ key }: Row) => key;
 const typeOf = ({ type }: Row) => type;
 
-/** Or the list would scroll after its top row when that row is moved. */
-const UNANCHORED = { disabled: true };
-
 export const ItemList = memo(function ItemList({ tripId, rows, adding, openSheet, ...header }: Props) {
   const navigation = useNavigation();
   const userId = useUserId();
   const people = usePeople(tripId);
   const paddingBottom = useBottomInset() + TOAST_ROOM;
-  const [list, setList] = useState<List | null>(null);
+  const [list, setList] = useState<ListRef | null>(null);
   const { gesture, lifted, isDragging, locateHandles, ...dragPlaces } = useItemDrag(tripId, list);
   const { onResize } = useInputInSight(list, rows, adding);
 
@@ -62,9 +58,7 @@ export const ItemList = memo(function ItemList({ tripId, rows, adding, openSheet
     [tripId, navigation, isDragging, openSheet],
   );
 
-  const drawLine = ({ item, isDone }: ItemRow) => (
-    <ItemLine item={item} isDone={isDone} userId={userId} people={people} actions={actions} />
-  );
+  const lineOf = ({ item, isDone }: ItemRow) => ({ item, isDone, userId, people, actions });
 
   function drawRow({ item: row }: { item: Row }) {
     const { section } = row;
@@ -80,13 +74,11 @@ export const ItemList = memo(function ItemList({ tripId, rows, adding, openSheet
         );
       case 'item':
         return (
-          <CardSegment
-            testID="checklist-item"
-            position={row.item === section.items[0] ? 'first' : 'middle'}
-            style={row.key === lifted?.key && styles.leftBehind}
-          >
-            {drawLine(row)}
-          </CardSegment>
+          <ListedItem
+            {...lineOf(row)}
+            isFirst={row.item === section.items[0]}
+            isLifted={row.key === lifted?.key}
+          />
         );
       case 'add':
         return <AddItemButton section={section} adding={adding} />;
@@ -107,13 +99,12 @@ export const ItemList = memo(function ItemList({ tripId, rows, adding, openSheet
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} onLayout={onResize} style={styles.window}>
-        <FlashList
+        <List
           ref={setList}
           data={rows}
           renderItem={drawRow}
           keyExtractor={keyOf}
           getItemType={typeOf}
-          maintainVisibleContentPosition={UNANCHORED}
           onScroll={locateHandles}
           onCommitLayoutEffect={locateHandles}
           keyboardShouldPersistTaps="handled"
@@ -139,7 +130,11 @@ export const ItemList = memo(function ItemList({ tripId, rows, adding, openSheet
             </>
           }
         />
-        {lifted && <DragLayer {...dragPlaces}>{drawLine(lifted)}</DragLayer>}
+        {lifted && (
+          <DragLayer {...dragPlaces}>
+            <ItemLine {...lineOf(lifted)} />
+          </DragLayer>
+        )}
       </View>
     </GestureDetector>
   );
@@ -147,7 +142,6 @@ export const ItemList = memo(function ItemList({ tripId, rows, adding, openSheet
 
 const styles = StyleSheet.create({
   window: { flex: 1 },
-  leftBehind: { opacity: 0.4 },
   noneMine: { padding: space.xl },
   newSection: { marginTop: space.lg },
 });

@@ -1,21 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import { type Edges, edgesOf } from '../../components/List';
 import type { Row, Slot } from './rows';
 
-export type List = FlashListRef<Row>;
+export type ListRef = FlashListRef<Row>;
 
-export interface Edges {
-  top: number;
-  bottom: number;
-}
-
-/** A row's edges, measured from the top of the list's window. The list knows them for unmounted rows too. */
-export function edgesOf(list: List, index: number): Edges {
-  const { y = 0, height = 0 } = list.getLayout(index) ?? {};
-  const top = y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
-  return { top, bottom: top + height };
-}
-
-export function itemsInSight(list: List): Edges[] {
+export function itemsInSight(list: ListRef): Edges[] {
   const { startIndex, endIndex } = list.computeVisibleIndices();
   return (list.props.data ?? [])
     .slice(startIndex, endIndex + 1)
@@ -23,7 +12,7 @@ export function itemsInSight(list: List): Edges[] {
 }
 
 /** The first row in sight that ends below `y`, or else the last in sight. */
-export function indexAt(list: List, y: number): number {
+export function indexAt(list: ListRef, y: number): number {
   const { startIndex, endIndex } = list.computeVisibleIndices();
   let index = Math.max(0, startIndex);
   while (index < endIndex && edgesOf(list, index).bottom <= y) index += 1;
@@ -31,7 +20,7 @@ export function indexAt(list: List, y: number): number {
 }
 
 /** The place for an item that is nearest to `y`, and where its line is drawn. */
-export function slotNear(list: List, y: number): { slot: Slot; top: number } | undefined {
+export function slotNear(list: ListRef, y: number): { slot: Slot; top: number } | undefined {
   const index = indexAt(list, y);
   return [index - 1, index, index + 1]
     .flatMap((near) => {

@@ -1,12 +1,13 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { edgesOf, type List } from './listGeometry';
+import { edgesOf } from '../../components/List';
+import type { ListRef } from './listGeometry';
 import { TOAST_ROOM } from './rowMetrics';
 import type { Row } from './rows';
 import type { Adding } from './useAdding';
 
 /** Keeps the input in the list's window as the keyboard shrinks that, and as new items push the input down. */
-export function useInputInSight(list: List | null, rows: Row[], adding: Adding) {
+export function useInputInSight(list: ListRef | null, rows: Row[], adding: Adding) {
   const isTyping = useStore(adding, (state) => state.isTyping);
   const index = isTyping ? rows.findIndex(({ type }) => type === 'input') : -1;
   const [resizes, setResizes] = useState(0);

@@ -4,10 +4,11 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createStore, useStore } from 'zustand';
 import { lightHaptic } from '../../components/haptics';
+import { type Edges, edgesOf } from '../../components/List';
 import { attempt } from '../../data/attempt';
 import { moveItem } from '../../data/checklist';
 import { THUMB_SIZE } from '../../theme/metrics';
-import { type Edges, edgesOf, indexAt, itemsInSight, type List, slotNear } from './listGeometry';
+import { indexAt, itemsInSight, type ListRef, slotNear } from './listGeometry';
 import { LIST_MARGIN } from './rowMetrics';
 import type { ItemRow } from './rows';
 
@@ -27,7 +28,7 @@ const pullAt = (y: number, height: number) =>
  * Drag to reorder. One gesture covers the column of handles, since a row's own would end when the list
  * recycles that row. The rows stay put: a copy follows the finger, and a line shows where it will land.
  */
-export function useItemDrag(tripId: string, list: List | null) {
+export function useItemDrag(tripId: string, list: ListRef | null) {
   const [hand] = useState(() => createStore<{ touched?: ItemRow; lifted?: ItemRow }>(() => ({})));
   const lifted = useStore(hand, (state) => state.lifted);
   const fingerY = useSharedValue(0);

@@ -34,7 +34,7 @@ export function useItemEditor(params: EditorParams<'checklist'>) {
   const sections = useMemo(() => checklistSections(records), [records]);
 
   const start = { ...blankItem, section: DEFAULT_SECTION, ...editor.startingValues };
-  const { control, formState, handleSubmit } = useForm<ItemForm>({
+  const { control, handleSubmit } = useForm<ItemForm>({
     resolver: zodResolver(formSchema),
     defaultValues: {
       text: start.text,
@@ -43,7 +43,7 @@ export function useItemEditor(params: EditorParams<'checklist'>) {
       assignee: choiceOf(start),
     },
   });
-  const { leave } = useLeaveGuard(formState.isDirty || draft !== undefined);
+  const { guard, leave } = useLeaveGuard(control, draft !== undefined);
 
   async function saveItem({ text, ticks, assignee, section: chosen }: ItemForm) {
     const staysPut = opened && sectionKey(opened.section) === sectionKey(chosen);
@@ -66,5 +66,5 @@ export function useItemEditor(params: EditorParams<'checklist'>) {
     if (opened) await deleteWithUndo('checklist', tripId, opened.id, opened.text);
     leave();
   });
-  return { control, editor, start, sections, save, remove };
+  return { control, guard, editor, start, sections, save, remove };
 }

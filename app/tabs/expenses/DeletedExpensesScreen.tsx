@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useMemo } from 'react';
 import { Button } from '../../components/Button';
@@ -6,6 +5,7 @@ import { CardSegment, segmentPosition } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { HeaderBar } from '../../components/HeaderBar';
 import { useBottomInset } from '../../components/hooks/useBottomInset';
+import { List } from '../../components/List';
 import { showToast } from '../../components/overlays/toasts';
 import { Screen } from '../../components/Screen';
 import { attempt } from '../../data/attempt';
@@ -50,10 +50,9 @@ export function DeletedExpensesScreen({ navigation, route }: ScreenProps<'Delete
             hint="An expense or payment that anyone deletes waits here, and anyone can restore it."
           />
         ) : (
-          <FlashList
+          <List
             data={rows}
             keyExtractor={({ entry }) => entry.id}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ padding: space.lg, paddingBottom }}
             renderItem={({ item: { entry, position } }) => (
               <CardSegment testID="deleted-expense" position={position}>

@@ -16,6 +16,7 @@ interface Props {
   editing: {
     record: Record<'opened' | 'current', Entry | undefined>;
     people: People;
+    guard: ReactNode;
     submit: () => Promise<unknown>;
     leave: () => void;
   };
@@ -31,7 +32,7 @@ function lastChange({ createdAt, updatedAt, updatedBy }: Entry, people: People):
 export function EntryEditorScreen({
   noun,
   tripId,
-  editing: { record, people, submit, leave },
+  editing: { record, people, guard, submit, leave },
   children,
 }: Props) {
   const navigation = useNavigation();
@@ -63,6 +64,7 @@ export function EntryEditorScreen({
           {lastChange(current, people)}
         </Text>
       )}
+      {guard}
     </EditorScreen>
   );
 }

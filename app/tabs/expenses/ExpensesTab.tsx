@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { memo, type Ref, useCallback, useDeferredValue, useRef } from 'react';
+import { memo, type Ref, useCallback, useRef } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingButton, useFloatingButtonClearance } from '../../components/FloatingButton';
@@ -35,8 +35,6 @@ const Ledger = memo(function Ledger({ books, openRowRef }: { books: TripBooks; o
   const people = usePeopleOf(trip, books.guests);
   const me = people.get(useUserId());
   const { summary, rows, filter, setFilter } = useLedger(books);
-  // Looking for late joiners reads every share, which can wait until the ledger is drawn.
-  const unhurried = useDeferredValue<TripBooks | null>(books, null);
   const paddingBottom = useFloatingButtonClearance();
 
   const drawRow = useCallback(
@@ -75,7 +73,7 @@ const Ledger = memo(function Ledger({ books, openRowRef }: { books: TripBooks; o
             ListHeaderComponent={
               <>
                 <TotalCard books={books} me={me} summary={summary} filter={filter} onFilter={setFilter} />
-                {unhurried && <LateJoinerOffer books={unhurried} people={people} />}
+                <LateJoinerOffer books={books} people={people} />
                 {filter && <FilterNote filter={filter} onClear={() => setFilter(null)} />}
               </>
             }

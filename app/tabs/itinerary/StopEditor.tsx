@@ -23,7 +23,7 @@ const ways = (
 ).map(([value, label]) => ({ value, label, icon: modeIcons[value] }));
 
 export function StopEditor({ navigation, route }: ScreenProps<'StopEditor'>) {
-  const { trip, editor, form, save, remove, setPlace } = useStopEditor(route.params);
+  const { trip, editor, form, guard, save, remove, setPlace } = useStopEditor(route.params);
   const { control } = form;
   return (
     <EditorScreen
@@ -67,6 +67,7 @@ export function StopEditor({ navigation, route }: ScreenProps<'StopEditor'>) {
         multiline
         limit={maxLength.note}
       />
+      {guard}
     </EditorScreen>
   );
 }

@@ -14,7 +14,7 @@ const PATIENCE_MS = 2000;
 
 interface Props {
   destination: Destination;
-  isActive: boolean;
+  isWatched: boolean;
 }
 
 export const Conversation = memo(function Conversation(props: Props) {

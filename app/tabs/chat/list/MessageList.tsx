@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
+import { List } from '../../../components/List';
 import { useFirstUnread } from '../../../data/unread';
 import { type Destination, useChat } from '../ChatContext';
 import { useChatRequest } from '../chatRequests';
@@ -12,7 +13,6 @@ import type { ChatRow } from './chatRows';
 import { OlderNotice } from './OlderNotice';
 import { useChatRows } from './useChatRows';
 import { END_PADDING, useFollowEnd } from './useFollowEnd';
-import { useIsWatched } from './useIsWatched';
 import { useReadTracking } from './useReadTracking';
 import { useRestNearTop } from './useRestNearTop';
 
@@ -21,10 +21,14 @@ const FROM_BOTTOM = { startRenderingFromBottom: true };
 const keyOf = ({ message }: ChatRow) => message.id;
 const typeOf = ({ message }: ChatRow) => (message.poll ? 'poll' : 'text');
 
-export function MessageList({ destination, isActive }: { destination: Destination; isActive: boolean }) {
+interface Props {
+  destination: Destination;
+  isWatched: boolean;
+}
+
+export function MessageList({ destination, isWatched }: Props) {
   const { tripId, goTo } = useChat();
   const list = useRef<FlashListRef<ChatRow>>(null);
-  const isWatched = useIsWatched(isActive);
   const firstUnread = useFirstUnread(tripId);
   const sought = typeof destination === 'string' ? undefined : destination;
   const [start] = useState(destination === 'unread' ? firstUnread : sought);
@@ -68,14 +72,13 @@ export function MessageList({ destination, isActive }: { destination: Destinatio
   }
   return (
     <>
-      <FlashList
+      <List
         ref={list}
         testID="messages"
         data={rows}
         renderItem={draw}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        drawDistance={250}
         initialScrollIndex={startIndex < 0 ? undefined : startIndex}
         maintainVisibleContentPosition={FROM_BOTTOM}
         onEndReached={showNewer}

@@ -1,15 +1,24 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-
-function onAppStateChange(check: () => void): () => void {
-  const subscription = AppState.addEventListener('change', check);
-  return () => subscription.remove();
-}
 
 /** Whether the chat is in front of the user: its tab, its screen and the app itself. */
 export function useIsWatched(isActiveTab: boolean): boolean {
-  const isFocused = useIsFocused();
-  const isInFront = useSyncExternalStore(onAppStateChange, () => AppState.currentState === 'active');
-  return isActiveTab && isFocused && isInFront;
+  const navigation = useNavigation();
+  // `useIsFocused` would draw a hidden chat again whenever another tab opens an editor.
+  const subscribe = useCallback(
+    (check: () => void) => {
+      const appState = AppState.addEventListener('change', check);
+      const stops = [navigation.addListener('focus', check), navigation.addListener('blur', check)];
+      return () => {
+        appState.remove();
+        stops.forEach((stop) => stop());
+      };
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(
+    subscribe,
+    () => isActiveTab && navigation.isFocused() && AppState.currentState === 'active',
+  );
 }

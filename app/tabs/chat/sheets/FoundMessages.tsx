@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Message } from '@wayhuddle/domain';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
+import { List } from '../../../components/List';
 import { NoticeStrip } from '../../../components/NoticeStrip';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
@@ -11,8 +11,6 @@ import { useIsOnline } from '../../../data/stores';
 import { space } from '../../../theme/metrics';
 import { useChat } from '../ChatContext';
 import { dayAndTime } from '../message/timeLabels';
-
-const NEWEST_ON_TOP = { disabled: true };
 
 interface Props {
   messages: readonly Message[];
@@ -50,12 +48,10 @@ export function FoundMessages({ messages, drawText, onLeave }: Props) {
   }
 
   return (
-    <FlashList
+    <List
       data={messages}
       renderItem={draw}
       keyExtractor={({ id }) => id}
-      drawDistance={100}
-      maintainVisibleContentPosition={NEWEST_ON_TOP}
       keyboardShouldPersistTaps="handled"
     />
   );

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type BalanceLine, balanceLines, balanceOf } from '@wayhuddle/domain';
 import Scale from 'lucide-react-native/icons/scale';
 import { useMemo } from 'react';
@@ -7,6 +6,7 @@ import { Card, CardSegment, segmentPosition } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { HeaderBar } from '../../../components/HeaderBar';
 import { useBottomInset } from '../../../components/hooks/useBottomInset';
+import { List } from '../../../components/List';
 import { Screen } from '../../../components/Screen';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Tappable } from '../../../components/Tappable';
@@ -57,10 +57,9 @@ export function PersonBalanceScreen({ navigation, route: { params } }: ScreenPro
           hint={`Expenses that ${person.name} pays or shares will be listed here.`}
         />
       ) : (
-        <FlashList
+        <List
           data={rows}
           keyExtractor={({ line }) => line.record.id}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ padding: space.lg, paddingBottom }}
           ListHeaderComponent={<Sums person={person} books={books} />}
           renderItem={({ item: { line, position } }) => (

@@ -55,7 +55,7 @@ export function usePaymentEditor(params: EditorParams<'payments'>) {
   });
 
   const wasRefused = Boolean(params.recordId && params.draft);
-  const { leave } = useLeaveGuard(form.formState.isDirty || wasRefused);
+  const { guard, leave } = useLeaveGuard(form.control, wasRefused);
 
   const submit = form.handleSubmit(async (fields) => {
     await record.save({
@@ -86,6 +86,7 @@ export function usePaymentEditor(params: EditorParams<'payments'>) {
     unconverted,
     suggested,
     recordedMeanwhile,
+    guard,
     submit,
     leave,
   };

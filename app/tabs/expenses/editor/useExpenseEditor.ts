@@ -3,10 +3,11 @@ import { equalShares, everyoneIn, reconcileExpense } from '@wayhuddle/domain';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useLeaveGuard } from '../../../components/hooks/useLeaveGuard';
-import { useBooks } from '../../../data/books';
 import { usePeopleOf } from '../../../data/people';
 import { useUserId } from '../../../data/stores';
+import { useTrip } from '../../../data/trips';
 import { useRecordEditor } from '../../../data/useRecordEditor';
+import { useFirstView, useView } from '../../../data/views';
 import { today } from '../../../locale/dates';
 import { deviceLocale } from '../../../locale/device';
 import type { EditorParams } from '../../../navigation/routes';
@@ -19,16 +20,18 @@ export function useExpenseEditor(params: EditorParams<'expenses'>) {
   // The id decides who gets the odd cent, so the split's preview needs it before the expense exists.
   const [id] = useState(() => params.recordId ?? newId());
   const record = useRecordEditor('expenses', { ...params, recordId: id });
-  const books = useBooks(params.tripId);
-  const { trip, expenses, guests } = books;
+  const trip = useTrip(params.tripId);
+  const guests = useView('guests', trip.id).records;
+  // The other expenses only suggest a currency and a rate.
+  const expenses = useFirstView('expenses', trip.id).records;
   const people = usePeopleOf(trip, guests);
   const payerId = useUserId();
   const setting = { trip, expenses, locale: deviceLocale.tag };
 
   const [start] = useState(() => startingForm({ payerId, date: today(), ...record.startingValues }, setting));
   const form = useForm({ resolver, defaultValues: start });
-  const { isDirty, isSubmitted } = form.formState;
-  const { leave } = useLeaveGuard(isDirty || params.draft !== undefined);
+  const { isSubmitted } = form.formState;
+  const { guard, leave } = useLeaveGuard(form.control, params.draft !== undefined);
 
   const submit = form.handleSubmit(async ({ shares, ...fields }) => {
     const { opened, current } = record;
@@ -57,8 +60,9 @@ export function useExpenseEditor(params: EditorParams<'expenses'>) {
     control: form.control,
     getValues: form.getValues,
     record,
-    books,
+    books: { trip, guests, expenses },
     people,
+    guard,
     submit,
     leave,
     setCurrency,

@@ -1,4 +1,5 @@
 import type { LedgerSummary } from '@wayhuddle/domain';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
@@ -34,34 +35,51 @@ export function CategoryBreakdown({ sums, currency, filter, onFilter }: Props) {
         ))}
       </View>
       <View role="group" aria-label="Show only one category" style={styles.legend}>
-        {sums.map(({ category, amount }) => {
-          const { label, color } = categories[category];
-          const isChosen = category === filter;
-          return (
-            <Tappable
-              key={category}
-              role="checkbox"
-              aria-checked={isChosen}
-              aria-label={`${label} ${money(amount, currency)}`}
-              onPress={() => onFilter(isChosen ? null : category)}
-              style={[styles.entry, isChosen && styles.chosen]}
-            >
-              <View style={[styles.dot, { backgroundColor: color }]} />
-              <View>
-                <Text variant="caption" tone={isChosen ? 'onMainMuted' : 'muted'}>
-                  {label}
-                </Text>
-                <Text variant="small" tone={isChosen ? 'onMain' : 'text'}>
-                  {figure(amount, currency)}
-                </Text>
-              </View>
-            </Tappable>
-          );
-        })}
+        {sums.map((sum) => (
+          <LegendEntry
+            key={sum.category}
+            {...sum}
+            currency={currency}
+            isChosen={sum.category === filter}
+            onFilter={onFilter}
+          />
+        ))}
       </View>
     </>
   );
 }
+
+type EntryProps = Props['sums'][number] & Pick<Props, 'currency' | 'onFilter'> & { isChosen: boolean };
+
+const LegendEntry = memo(function LegendEntry({
+  category,
+  amount,
+  currency,
+  isChosen,
+  onFilter,
+}: EntryProps) {
+  const styles = useStyles();
+  const { label, color } = categories[category];
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={isChosen}
+      aria-label={`${label} ${money(amount, currency)}`}
+      onPress={() => onFilter(isChosen ? null : category)}
+      style={[styles.entry, isChosen && styles.chosen]}
+    >
+      <View style={[styles.dot, { backgroundColor: color }]} />
+      <View>
+        <Text variant="caption" tone={isChosen ? 'onMainMuted' : 'muted'}>
+          {label}
+        </Text>
+        <Text variant="small" tone={isChosen ? 'onMain' : 'text'}>
+          {figure(amount, currency)}
+        </Text>
+      </View>
+    </Tappable>
+  );
+});
 
 const useStyles = themedStyles((palette) => ({
   bar: { height: 8, flexDirection: 'row', gap: 2, borderRadius: radius.pill, overflow: 'hidden' },

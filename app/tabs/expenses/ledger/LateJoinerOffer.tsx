@@ -1,5 +1,5 @@
 import { lateJoiners } from '@wayhuddle/domain';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { showToast } from '../../../components/overlays/toasts';
 import type { TripBooks } from '../../../data/books';
 import type { People } from '../../../data/people';
@@ -9,14 +9,19 @@ import { countOf } from '../../../locale/words';
 import { QuestionCard } from '../QuestionCard';
 import { asObject, asSubject } from '../wording';
 
-/** Asks, for one person at a time, whether someone who joined late shares what came before. */
-export const LateJoinerOffer = memo(function LateJoinerOffer({
-  books,
-  people,
-}: {
+interface Props {
   books: TripBooks;
   people: People;
-}) {
+}
+
+/** Asks, for one person at a time, whether someone who joined late shares what came before. */
+export function LateJoinerOffer({ books, people }: Props) {
+  // Looking for them reads every share, which can wait until the ledger is drawn.
+  const unhurried = useDeferredValue<TripBooks | null>(books, null);
+  return unhurried && <Offer books={unhurried} people={people} />;
+}
+
+const Offer = memo(function Offer({ books, people }: Props) {
   const { trip, expenses, guests } = books;
   const declined = useTripPref(trip.id, 'leftOutOfEarlier');
   const joiner = lateJoiners(trip, expenses, guests).find(({ personId }) => !declined.includes(personId));

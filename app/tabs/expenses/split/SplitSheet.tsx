@@ -29,7 +29,7 @@ interface Props {
   expense: TypedExpense & Split & { id: string };
   /** Everyone who can be given a part. */
   people: Person[];
-  books: TripBooks;
+  books: Pick<TripBooks, 'trip' | 'guests'>;
   /** With the new split, unless it is unchanged or names nobody. */
   onClose: (split?: Split) => void;
 }

@@ -50,7 +50,7 @@ export function useStopEditor(params: EditorParams<'stops'>) {
   });
   const form: StopForm = useForm({ resolver: zodResolver(schema), defaultValues });
   const isRefusedDraft = params.recordId !== undefined && params.draft !== undefined;
-  const { leave } = useLeaveGuard(form.formState.isDirty || isRefusedDraft);
+  const { guard, leave } = useLeaveGuard(form.control, isRefusedDraft);
 
   const save = useAction(
     form.handleSubmit(async (details) => {
@@ -83,5 +83,5 @@ export function useStopEditor(params: EditorParams<'stops'>) {
     }
   }
 
-  return { trip, editor, form, save, remove, setPlace };
+  return { trip, editor, form, guard, save, remove, setPlace };
 }

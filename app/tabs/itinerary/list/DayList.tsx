@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { isWithin, type Slot, tripDays } from '@wayhuddle/domain';
 import { memo, useCallback, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { segmentPosition } from '../../../components/Card';
 import { FloatingButton, useFloatingButtonClearance } from '../../../components/FloatingButton';
 import { useToday } from '../../../components/hooks/useClock';
+import { List } from '../../../components/List';
 import { fillInLegs } from '../../../data/legs';
 import { useTripPref } from '../../../data/tripPrefs';
 import { useTrip } from '../../../data/trips';
@@ -18,6 +19,7 @@ import { layOut, OUTSIDE, type Row } from './rows';
 import { CompactStop, FullStop } from './StopRows';
 import { useListPlace } from './useListPlace';
 
+const ANCHORED = { disabled: false };
 const keyOf = (row: Row) => row.key;
 
 const ButtonClearance = () => <View style={{ height: useFloatingButtonClearance() }} />;
@@ -36,7 +38,10 @@ export const DayList = memo(function DayList({ tripId, schedule, savedId }: Prop
   const today = useToday();
   const isCompact = useTripPref(tripId, 'compactItinerary');
   const days = useMemo(() => tripDays(startDate, endDate), [startDate, endDate]);
-  const { rows, sections, headerIndices } = useMemo(() => layOut(days, schedule), [days, schedule]);
+  const { rows, sections, headerIndices } = useMemo(
+    () => layOut(days, schedule, isCompact),
+    [days, schedule, isCompact],
+  );
 
   // It opens on today, unless a stop was just added from the chat.
   const [first] = useState(() => {
@@ -87,7 +92,7 @@ export const DayList = memo(function DayList({ tripId, schedule, savedId }: Prop
             section={row.section}
             dayNumber={row.dayNumber}
             isToday={row.section === today}
-            isCompact={isCompact}
+            isCompact={row.isCompact}
             onToggle={toggleCompact}
           />
         );
@@ -97,34 +102,35 @@ export const DayList = memo(function DayList({ tripId, schedule, savedId }: Prop
         showsDate: row.section === OUTSIDE,
         onOpen: open,
       };
-      return isCompact ? (
+      return row.type === 'compactStop' ? (
         <CompactStop {...props} stop={row.slot.stop} />
       ) : (
         <FullStop {...props} {...row.slot} tripId={tripId} />
       );
     },
-    [tripId, name, today, isCompact, add, open, toggleCompact],
+    [tripId, name, today, add, open, toggleCompact],
   );
 
   return (
     <>
       <NowNext tripId={tripId} onPress={showStop} />
       <DayPills sections={sections} inSight={inSight} onPick={showSection} />
-      <FlashList
+      <List
         ref={listRef}
         testID="itinerary"
         data={rows}
         renderItem={draw}
         keyExtractor={keyOf}
         getItemType={typeOf}
+        look={isCompact ? 'compact' : 'full'}
+        maintainVisibleContentPosition={ANCHORED}
         stickyHeaderIndices={headerIndices}
         // For its first moments the list keeps returning to this row, which would undo a jump.
         initialScrollIndex={(!hasJumped && first.index) || undefined}
         onScroll={followScroll}
         onCommitLayoutEffect={holdTarget}
         // Changing the view redraws every mounted row, so few are kept out of sight.
-        drawDistance={150}
-        maxItemsInRecyclePool={4}
+        maxItemsInRecyclePool={0}
       />
       <FloatingButton label="Add stop" onPress={() => add(inSight.getState())} />
     </>

@@ -1,5 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { NativeScrollEvent } from 'react-native';
+import { edgesOf } from '../../../components/List';
 import type { Row } from './rows';
 
 /** Scrolled exactly to a header, a list can fall a fraction short and keep the day before stuck. */
@@ -7,19 +8,12 @@ const PAST_THE_EDGE = 2;
 /** A row with no more than this showing has been scrolled past. */
 const SLIVER = 24;
 
-export type List = FlashListRef<Row>;
+export type ListRef = FlashListRef<Row>;
 
-export const rowsOf = (list: List): readonly Row[] => list.props.data ?? [];
-
-/** Where a row is, measured from the top of the list's window. */
-function edgesOf(list: List, index: number) {
-  const { y = 0, height = 0 } = list.getLayout(index) ?? {};
-  const top = y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
-  return { top, bottom: top + height, height };
-}
+export const rowsOf = (list: ListRef): readonly Row[] => list.props.data ?? [];
 
 /** The first row that reaches further down the window than `depth`. */
-function rowAt(list: List, depth: number): number {
+function rowAt(list: ListRef, depth: number): number {
   let index = Math.max(0, list.getFirstVisibleIndex());
   while (index < rowsOf(list).length - 1 && edgesOf(list, index).bottom <= depth) index += 1;
   return index;
@@ -30,18 +24,18 @@ export interface Target {
   viewOffset: number;
 }
 
-export const topSection = (list: List): string | undefined => rowsOf(list)[rowAt(list, SLIVER)]?.section;
+export const topSection = (list: ListRef): string | undefined => rowsOf(list)[rowAt(list, SLIVER)]?.section;
 
 export const isAtEnd = ({ contentOffset, layoutMeasurement, contentSize }: NativeScrollEvent): boolean =>
   contentOffset.y + layoutMeasurement.height >= contentSize.height - PAST_THE_EDGE;
 
-export const startOf = (list: List, section: string): Target => ({
+export const startOf = (list: ListRef, section: string): Target => ({
   index: rowsOf(list).findIndex((row) => row.section === section),
   viewOffset: PAST_THE_EDGE,
 });
 
 /** Null for a stop in sight. Otherwise its day comes to the top, from its start if the stop then shows. */
-export function wayToStop(list: List, row: Row): Target | null {
+export function wayToStop(list: ListRef, row: Row): Target | null {
   const index = rowsOf(list).indexOf(row);
   const start = startOf(list, row.section);
   const [header, stop] = [edgesOf(list, start.index), edgesOf(list, index)];
@@ -51,7 +45,7 @@ export function wayToStop(list: List, row: Row): Target | null {
 }
 
 /** The place to keep around a tapped header: the header itself, or the first stop below it if it is stuck. */
-export function placeAt(list: List, section: string): Target {
+export function placeAt(list: ListRef, section: string): Target {
   const { index } = startOf(list, section);
   const { top, height } = edgesOf(list, index);
   return top > 0

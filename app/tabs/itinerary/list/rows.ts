@@ -4,10 +4,10 @@ import type { Slot } from '@wayhuddle/domain';
 export const OUTSIDE = 'outside';
 
 export type Row = { key: string; section: string } & (
-  | { type: 'header'; dayNumber: number }
+  | { type: 'header'; dayNumber: number; isCompact: boolean }
   | { type: 'empty' }
   | { type: 'end' }
-  | { type: 'stop'; slot: Slot; index: number; count: number }
+  | { type: 'fullStop' | 'compactStop'; slot: Slot; index: number; count: number }
 );
 
 interface Layout {
@@ -18,20 +18,27 @@ interface Layout {
 }
 
 /** The full and the compact view have the same rows, so a place in one is the same place in the other. */
-export function layOut(days: readonly string[], schedule: readonly Slot[]): Layout {
+export function layOut(days: readonly string[], schedule: readonly Slot[], isCompact: boolean): Layout {
   const bySection = new Map<string, Slot[]>(days.map((day) => [day, []]));
   const outside: Slot[] = [];
   for (const slot of schedule) (bySection.get(slot.stop.date) ?? outside).push(slot);
   if (outside.length > 0) bySection.set(OUTSIDE, outside);
 
+  const type = isCompact ? 'compactStop' : 'fullStop';
   const rows: Row[] = [];
   const headerIndices: number[] = [];
   bySection.forEach((slots, section) => {
     headerIndices.push(rows.length);
-    rows.push({ type: 'header', key: `header ${section}`, section, dayNumber: headerIndices.length });
+    rows.push({
+      type: 'header',
+      key: `header ${section}`,
+      section,
+      dayNumber: headerIndices.length,
+      isCompact,
+    });
     if (slots.length === 0) rows.push({ type: 'empty', key: `empty ${section}`, section });
     slots.forEach((slot, index) => {
-      rows.push({ type: 'stop', key: slot.stop.id, section, slot, index, count: slots.length });
+      rows.push({ type, key: slot.stop.id, section, slot, index, count: slots.length });
     });
   });
   // The room below the last stop is a row, since a jump to a row stops short of a list's padding.

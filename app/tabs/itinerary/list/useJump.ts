@@ -1,11 +1,11 @@
 import { type RefObject, useMemo, useRef, useState } from 'react';
-import { type List, rowsOf, type Target } from './positions';
+import { type ListRef, rowsOf, type Target } from './positions';
 
 /**
  * Moves a list to a row. Rows above it that are measured on arrival push it away, and the list makes up for that
  * only once the jump is over. Until then `holdTarget` does, after each layout.
  */
-export function useJump(listRef: RefObject<List | null>) {
+export function useJump(listRef: RefObject<ListRef | null>) {
   const underWay = useRef<{ key?: string; viewOffset: number; offset?: number }>(null);
   const [hasJumped, setJumped] = useState(false);
 

@@ -4,7 +4,7 @@ import { createStore } from 'zustand';
 import { setTripPrefs, tripPrefs } from '../../../data/tripPrefs';
 import {
   isAtEnd,
-  type List,
+  type ListRef,
   placeAt,
   rowsOf,
   startOf,
@@ -16,7 +16,7 @@ import { useJump } from './useJump';
 
 /** Which day the list shows, and the ways to move it. The day is a store, so that scrolling redraws only the pills. */
 export function useListPlace(tripId: string, sections: string[], firstSection: string, isCompact: boolean) {
-  const listRef = useRef<List>(null);
+  const listRef = useRef<ListRef>(null);
   const [inSight] = useState(() => createStore(() => firstSection));
   const anchor = useRef<Target>(null);
   const { jump, holdTarget, hasJumped } = useJump(listRef);
