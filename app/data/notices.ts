@@ -61,6 +61,7 @@ export function announce(notice: Notice): void {
     showToast({
       message: `${name ? `“${name}” was not saved` : 'Not saved'}. ${notice.reason}`,
       durationMs: REFUSAL_TOAST_MS,
+      mustBeSeen: true,
       ...(reopen && { actionLabel: 'Reopen', onAction: () => reopenIfKept(entry, reopen) }),
     });
   } else if (notice.type === 'damaged') {

@@ -116,9 +116,8 @@ export class SyncEngine {
     return this.replica.find(scope, recordId);
   }
 
-  /** Reads a collection from storage; of a chat, only its end. */
   show(scope: Scope): Promise<void> {
-    return this.replica.local.shelf(scope).show(scope.collection === 'messages' ? () => true : undefined);
+    return this.replica.show(scope);
   }
 
   /** Reaches back in a chat, through storage and then the server, until there are `enough` or no more can be had. */

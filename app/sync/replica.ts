@@ -51,11 +51,7 @@ export class Replica {
   }
 
   async load(): Promise<void> {
-    const [count] = await Promise.all([
-      this.outbox.load(),
-      this.local.shelf(profileScope).show(),
-      this.local.shelf(tripsScope).show(),
-    ]);
+    const [count] = await Promise.all([this.outbox.load(), this.show(profileScope), this.show(tripsScope)]);
     if (count > 0) this.events.notice({ type: 'damaged', count });
     this.touch([profileScope, tripsScope]);
     await this.outbox.release(() => true);
@@ -68,6 +64,11 @@ export class Replica {
     for (const tripId of this.local.storedTripIds()) {
       if (!this.find(tripsScope, tripId)) await this.local.eraseTrip(tripId);
     }
+  }
+
+  /** Reads a collection from storage; of a chat, only its end. */
+  show(scope: Scope): Promise<void> {
+    return this.local.shelf(scope).show(scope.collection === 'messages' ? () => true : undefined);
   }
 
   view<C extends Collection>(scope: Scope<C>): View<C> {
@@ -148,6 +149,8 @@ export class Replica {
   }
 
   private async rollBack(outcomes: Outcome[]): Promise<void> {
+    // A notice holds the record as it was typed, even where no screen has read its collection yet.
+    for (const { entry, refusal } of outcomes) if (refusal) await this.show(entry);
     const doomed = new Set<Entry>();
     for (const { entry, refusal } of outcomes) {
       if (!refusal || doomed.has(entry)) continue;

@@ -7,6 +7,8 @@ interface ToastOptions {
   durationMs?: number;
   /** Shows the time that is left as a shrinking bar. */
   countdown?: boolean;
+  /** Its time starts only when no other toast covers it. */
+  mustBeSeen?: boolean;
 }
 
 export interface LiveToast extends ToastOptions {
@@ -28,20 +30,28 @@ let lastId = 0;
 export function showToast(options: ToastOptions): () => void {
   const id = ++lastId;
   const durationMs = options.durationMs ?? (options.actionLabel ? 8000 : 4000);
-  const timer = setTimeout(dismiss, durationMs);
+  let timer = setTimeout(dismiss, durationMs);
+  const stopWatching = liveToasts.subscribe((toasts, earlier) => {
+    if (!toasts.includes(toast)) {
+      clearTimeout(timer);
+      stopWatching();
+    } else if (options.mustBeSeen && toasts.at(-1) !== earlier.at(-1)) {
+      clearTimeout(timer);
+      if (toasts.at(-1) === toast) timer = setTimeout(dismiss, durationMs);
+    }
+  });
 
   function dismiss() {
-    clearTimeout(timer);
-    liveToasts.setState((toasts) => toasts.filter((toast) => toast.id !== id), true);
+    liveToasts.setState((toasts) => toasts.filter((other) => other !== toast), true);
   }
 
   function onAction() {
-    if (!liveToasts.getState().some((toast) => toast.id === id)) return;
+    if (!liveToasts.getState().includes(toast)) return;
     dismiss();
     options.onAction?.();
   }
 
-  const toast = { ...options, id, durationMs, endsAt: performance.now() + durationMs, onAction };
+  const toast: LiveToast = { ...options, id, durationMs, endsAt: performance.now() + durationMs, onAction };
   liveToasts.setState((toasts) => [...toasts, toast], true);
   return dismiss;
 }
