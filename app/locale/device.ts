@@ -1,13 +1,10 @@
 import { getCalendars, getLocales } from 'expo-localization';
+import { numberTag } from './numberTag';
 
 const [locale] = getLocales();
 
 export const deviceLocale = {
-  /** Language and region, so that numbers and clocks follow the region even when the language is foreign to it. */
-  tag:
-    locale.languageCode && locale.regionCode
-      ? `${locale.languageCode}-${locale.regionCode}`
-      : locale.languageTag,
+  tag: numberTag(locale),
   language: locale.languageCode,
   region: locale.regionCode,
   currency: locale.currencyCode,
