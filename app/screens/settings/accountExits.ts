@@ -5,7 +5,6 @@ import { sendWaiting, signOut } from '../../data/session';
 import { useSyncStatus } from '../../data/stores';
 import { waitingInWords } from '../../data/syncSummary';
 import { whileSaying } from '../../parts/whileSaying';
-import { eraseSharedFile } from '../../services/sharing';
 
 /** Sends what is waiting. If that fails, asks whether to go on without it. */
 async function settleOutbox(confirmLabel: string): Promise<boolean> {
@@ -26,9 +25,7 @@ export async function askToSignOut(): Promise<void> {
     message: 'Your trips will be cleared from this device, and come back when you sign in again.',
     confirmLabel: 'Sign out',
   });
-  if (!isSure || !(await settleOutbox('Sign out anyway'))) return;
-  await signOut();
-  eraseSharedFile();
+  if (isSure && (await settleOutbox('Sign out anyway'))) await signOut();
 }
 
 export async function askToDeleteAccount(): Promise<void> {
@@ -38,7 +35,6 @@ export async function askToDeleteAccount(): Promise<void> {
     confirmLabel: 'Delete account',
     destructive: true,
   });
-  if (!isSure || !(await settleOutbox('Delete anyway'))) return;
-  await whileSaying('Deleting your account…', deleteAccount);
-  eraseSharedFile();
+  if (isSure && (await settleOutbox('Delete anyway')))
+    await whileSaying('Deleting your account…', deleteAccount);
 }
