@@ -10,20 +10,12 @@ interface Props {
   name: string;
   hue?: string;
   size?: number;
-  /** For screen readers, where the name is not written beside the avatar. */
-  label?: string;
 }
 
-export const Avatar = memo(function Avatar({ name, hue = NEUTRAL_HUE, size = 28, label }: Props) {
+export const Avatar = memo(function Avatar({ name, hue = NEUTRAL_HUE, size = 28 }: Props) {
   const styles = useStyles();
   return (
-    <View
-      role="img"
-      accessible={Boolean(label)}
-      aria-label={label}
-      aria-hidden={!label}
-      style={[styles.disc, { width: size, height: size, backgroundColor: hue }]}
-    >
+    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: hue }]}>
       <Text allowFontScaling={false} style={[styles.initial, { fontSize: Math.round(size * 0.43) }]}>
         {initialOf(name)}
       </Text>

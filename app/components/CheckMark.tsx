@@ -1,16 +1,15 @@
 import Check from 'lucide-react-native/icons/check';
-import Minus from 'lucide-react-native/icons/minus';
 import { View } from 'react-native';
 import { radius } from '../theme/metrics';
 import { themedStyles } from '../theme/themedStyles';
 import { Icon } from './Icon';
 
 /** Only the drawing: the control around it carries the role, label and state. */
-export function CheckMark({ checked, round }: { checked: boolean | 'mixed'; round?: boolean }) {
+export function CheckMark({ checked, round }: { checked: boolean; round?: boolean }) {
   const styles = useStyles();
   return (
     <View style={[styles.box, round && styles.round, checked && styles.checked]}>
-      {checked && <Icon icon={checked === 'mixed' ? Minus : Check} size={16} tone="onMain" />}
+      {checked && <Icon icon={Check} size={16} tone="onMain" />}
     </View>
   );
 }

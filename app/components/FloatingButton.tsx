@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { motion, space } from '../theme/metrics';
@@ -16,10 +15,9 @@ export const useFloatingButtonClearance = (): number =>
 interface Props {
   label: string;
   onPress: () => void;
-  icon?: LucideIcon;
 }
 
-export function FloatingButton({ label, onPress, icon = Plus }: Props) {
+export function FloatingButton({ label, onPress }: Props) {
   const styles = useStyles();
   const bottom = useBottomInset();
   const toastHeight = useToastHeight();
@@ -29,7 +27,7 @@ export function FloatingButton({ label, onPress, icon = Plus }: Props) {
   }));
   return (
     <Animated.View style={[styles.corner, { bottom }, lifted]}>
-      <IconButton filled icon={icon} iconSize={26} label={label} onPress={onPress} style={styles.button} />
+      <IconButton filled icon={Plus} iconSize={26} label={label} onPress={onPress} style={styles.button} />
     </Animated.View>
   );
 }

@@ -10,15 +10,13 @@ interface Props extends Omit<TappableProps, 'children'> {
   label: string;
   selected: boolean;
   icon?: LucideIcon;
-  /** One of several, or a filter that is on or off by itself. */
-  role?: 'radio' | 'checkbox';
 }
 
-export function Pill({ label, selected, icon, role = 'radio', style, ...props }: Props) {
+export function Pill({ label, selected, icon, style, ...props }: Props) {
   const styles = useStyles();
   const tone = selected ? 'onMain' : 'text';
   return (
-    <Tappable {...props} role={role} aria-checked={selected} style={[styles.target, style]}>
+    <Tappable {...props} role="radio" aria-checked={selected} style={[styles.target, style]}>
       <View style={[styles.pill, selected && styles.selected]}>
         {icon && <Icon icon={icon} size={16} tone={tone} />}
         <Text variant="small" weight="medium" tone={tone} numberOfLines={1} style={styles.label}>

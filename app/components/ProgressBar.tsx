@@ -1,4 +1,4 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { radius } from '../theme/metrics';
 import { themedStyles } from '../theme/themedStyles';
 
@@ -6,10 +6,9 @@ interface Props {
   label: string;
   value: number;
   total: number;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function ProgressBar({ label, value, total, style }: Props) {
+export function ProgressBar({ label, value, total }: Props) {
   const styles = useStyles();
   return (
     <View
@@ -19,7 +18,7 @@ export function ProgressBar({ label, value, total, style }: Props) {
       aria-valuemin={0}
       aria-valuemax={total}
       aria-valuenow={value}
-      style={[styles.track, style]}
+      style={styles.track}
     >
       <View style={[styles.fill, { width: `${total > 0 ? (100 * value) / total : 0}%` }]} />
     </View>

@@ -1,26 +1,22 @@
 import { useEffect } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { radius, space } from '../theme/metrics';
 import { themedStyles } from '../theme/themedStyles';
 import { Card } from './Card';
 
-interface Props {
-  label?: string;
-  rows?: number;
-  style?: StyleProp<ViewStyle>;
-}
+const ROWS = 4;
 
 /** The outline of a list that is still loading. */
-export function Skeleton({ label = 'Loading', rows = 4, style }: Props) {
+export function Skeleton({ label }: { label: string }) {
   const styles = useStyles();
   const opacity = useSharedValue(1);
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <Animated.View accessible role="progressbar" aria-label={label} style={[styles.frame, style, pulse]}>
+    <Animated.View accessible role="progressbar" aria-label={label} style={[styles.frame, pulse]}>
       <Card divided>
-        {Array.from({ length: rows }, (_, row) => (
+        {Array.from({ length: ROWS }, (_, row) => (
           <View key={row} style={styles.row}>
             <View style={styles.tile} />
             <View style={styles.lines}>

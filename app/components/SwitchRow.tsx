@@ -5,20 +5,18 @@ import { Tappable } from './Tappable';
 
 interface Props {
   label: string;
-  detail?: string;
   value: boolean;
   onChange: (value: boolean) => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The whole row takes a tap, while screen readers and keyboards meet only the switch. */
-export function SwitchRow({ label, detail, value, onChange, style }: Props) {
+export function SwitchRow({ label, value, onChange, style }: Props) {
   const palette = usePalette();
   return (
     <Tappable role="none" accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
       <ListRow
         title={label}
-        detail={detail}
         style={style}
         trailing={
           <Switch

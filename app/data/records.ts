@@ -4,9 +4,9 @@ import {
   mergeEdit,
   parseOrRefuse,
   type RecordOf,
-  Refusal,
   type SharedCollection,
   sharedKinds,
+  tooManyRecords,
 } from '@wayhuddle/domain';
 import { newId } from '../services/ids';
 import type { Change } from '../sync/engine';
@@ -23,7 +23,7 @@ async function submitChecked(
   edits: Omit<Change, 'collection' | 'tripId'>[],
 ) {
   const { engine, userId } = account();
-  const { schema, limit, plural } = sharedKinds[collection];
+  const { schema, limit } = sharedKinds[collection];
   const scope = { collection, tripId };
   if (engine.view(scope).state === 'unread') await engine.show(scope);
 
@@ -35,12 +35,8 @@ async function submitChecked(
     const { deleted } = parseOrRefuse(schema, mergeEdit(current, edit, { authorId: userId, now: at }));
     if (!deleted && (current?.deleted ?? true)) added += 1;
   }
-  if (added > 0 && withoutDeleted(engine.view(scope)).records.length + added > limit) {
-    throw new Refusal(
-      'limit-reached',
-      `A trip holds at most ${limit.toLocaleString('en-US')} ${plural}. Delete some first.`,
-    );
-  }
+  if (added > 0 && withoutDeleted(engine.view(scope)).records.length + added > limit)
+    throw tooManyRecords(collection);
   await orStorageFull(engine.submit(edits.map((edit) => ({ ...edit, ...scope }))));
 }
 

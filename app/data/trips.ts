@@ -2,7 +2,7 @@ import {
   addDays,
   changesBetween,
   maxCount,
-  Refusal,
+  tooManyTrips,
   type Trip,
   tripCollections,
   type TripDetails,
@@ -57,12 +57,7 @@ export async function setOpenTrip(tripId: string | null): Promise<void> {
 /** Works offline. Resolves with the new trip's id. */
 export async function createTrip(details: TripDetails): Promise<string> {
   const { engine, userId } = account();
-  if (engine.view(tripsScope).records.length >= maxCount.trips) {
-    throw new Refusal(
-      'limit-reached',
-      `You can be in at most ${maxCount.trips} trips. Leave or delete one first.`,
-    );
-  }
+  if (engine.view(tripsScope).records.length >= maxCount.trips) throw tooManyTrips();
   const tripId = newId();
   const initial: Omit<Trip, 'id' | 'rev' | 'updatedAt' | 'fieldTimes'> = {
     ...details,

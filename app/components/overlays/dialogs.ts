@@ -57,9 +57,6 @@ export async function confirm({ confirmLabel, destructive, ...question }: Confir
 }
 
 /** Tells something that leaves no choice, and resolves once it has been closed. */
-export async function inform({
-  closeLabel = 'OK',
-  ...wording
-}: Wording & { closeLabel?: string }): Promise<void> {
-  await choose({ ...wording, choices: [{ value: true, label: closeLabel }], cancelLabel: null });
+export async function inform(wording: Wording): Promise<void> {
+  await choose({ ...wording, choices: [{ value: true, label: 'OK' }], cancelLabel: null });
 }

@@ -1,3 +1,4 @@
+import { foldForSearch } from '@wayhuddle/domain';
 import type { ReactNode } from 'react';
 
 export interface PickerOption<Value extends string = string> {
@@ -14,26 +15,20 @@ export interface PinnedGroup<Value extends string = string> {
   restTitle: string;
 }
 
-const plain = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
 /** What a picker lists for a search: options, with headings as strings. Labels that begin with it lead. */
 export function pickerRows<Value extends string>(
   options: readonly PickerOption<Value>[],
   pinned: PinnedGroup<Value> | undefined,
   search: string,
 ): readonly (PickerOption<Value> | string)[] {
-  const wanted = plain(search.trim());
+  const wanted = foldForSearch(search.trim());
   if (wanted) {
     const words = wanted.split(/\s+/);
     const found = options.filter(({ label, detail = '' }) => {
-      const text = plain(`${label} ${detail}`);
+      const text = foldForSearch(`${label} ${detail}`);
       return words.every((word) => text.includes(word));
     });
-    const leading = found.filter(({ label }) => plain(label).startsWith(wanted));
+    const leading = found.filter(({ label }) => foldForSearch(label).startsWith(wanted));
     return [...new Set([...leading, ...found])];
   }
   const top = [...new Set(pinned?.values)].flatMap((value) =>

@@ -31,7 +31,7 @@ export function SwipeList<Item extends Keyed>({
   const [controls] = useState(() => createSwipeControls(swipe));
   const { openKey, isFolding } = useStore(controls.state);
   // A deleted record is gone at once, so the rows stay as they were while its own folds away.
-  const rows = useHeld(data, isFolding);
+  const rows = useHeld(data, () => isFolding);
   const isOpen = openKey !== '' && !isFolding;
   const gesture = useMemo(() => swipeGesture(swipe, isOpen, controls), [swipe, isOpen, controls]);
   useImperativeHandle(openRowRef, () => controls, [controls]);

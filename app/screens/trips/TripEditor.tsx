@@ -11,8 +11,7 @@ import { SwitchRateInput } from './SwitchRateInput';
 import { useTripEditor } from './useTripEditor';
 
 export function TripEditor(props: ScreenProps<'TripEditor'>) {
-  const { control, guard, opened, homeCurrency, currency, rateFrom, save, setStartDate } =
-    useTripEditor(props);
+  const { control, guard, opened, homeCurrency, currency, rateFrom, save, moveEnd } = useTripEditor(props);
   return (
     <EditorScreen
       title={opened ? 'Edit trip' : 'New trip'}
@@ -29,35 +28,14 @@ export function TripEditor(props: ScreenProps<'TripEditor'>) {
         autoFocus={!opened}
       />
       <View style={styles.dates}>
-        <Controller
+        <DayInput
           control={control}
           name="startDate"
-          render={({ field, fieldState }) => (
-            <DayInput
-              label="Start date"
-              value={field.value}
-              onChange={setStartDate}
-              error={fieldState.error?.message}
-              style={styles.date}
-            />
-          )}
+          label="Start date"
+          onChange={moveEnd}
+          style={styles.date}
         />
-        <Controller
-          control={control}
-          name="endDate"
-          render={({ field, fieldState }) => (
-            <DayInput
-              label="End date"
-              value={field.value}
-              onChange={(day) => {
-                field.onChange(day);
-                field.onBlur();
-              }}
-              error={fieldState.error?.message}
-              style={styles.date}
-            />
-          )}
-        />
+        <DayInput control={control} name="endDate" label="End date" style={styles.date} />
       </View>
       <Controller
         control={control}

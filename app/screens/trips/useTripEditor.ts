@@ -96,16 +96,11 @@ export function useTripEditor({ navigation, route }: ScreenProps<'TripEditor'>) 
   );
 
   /** Until the end is chosen by hand, it follows the start so that the trip keeps its length. */
-  function setStartDate(day: string) {
-    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
-    const follows = !form.getFieldState('endDate').isTouched;
-    setValue('startDate', day, options);
-    setValue(
-      'endDate',
-      follows ? addDays(day, daysBetween(startDate, endDate)) : form.getValues('endDate'),
-      options,
-    );
+  function moveEnd(day: string) {
+    const { isTouched, invalid } = form.getFieldState('endDate');
+    if (!isTouched) setValue('endDate', addDays(day, daysBetween(startDate, endDate)), { shouldDirty: true });
+    if (invalid) void form.trigger('endDate');
   }
 
-  return { control: form.control, guard, opened, homeCurrency, currency, rateFrom, save, setStartDate };
+  return { control: form.control, guard, opened, homeCurrency, currency, rateFrom, save, moveEnd };
 }

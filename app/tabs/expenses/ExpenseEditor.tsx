@@ -59,19 +59,7 @@ export function ExpenseEditor({ route: { params } }: ScreenProps<'ExpenseEditor'
             />
           )}
         />
-        <Controller
-          control={control}
-          name="date"
-          render={({ field, fieldState }) => (
-            <DayInput
-              label="Date"
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-              style={styles.half}
-            />
-          )}
-        />
+        <DayInput control={control} name="date" label="Date" style={styles.half} />
       </View>
       <SplitInput editing={editing} />
       <ControlledInput

@@ -5,6 +5,7 @@ export * from './days';
 export * from './groupBy';
 export * from './inviteCode';
 export * from './itinerary';
+export * from './limitRefusals';
 export * from './limits';
 export * from './merge';
 export * from './money';

@@ -1,4 +1,4 @@
-import { maxCount, Refusal, type SharedCollection, sharedKinds } from '@wayhuddle/domain';
+import { maxCount, type SharedCollection, sharedKinds, tooManyRecords } from '@wayhuddle/domain';
 import { type DocumentSnapshot, FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { inTrip } from '../store/documents';
 
@@ -21,18 +21,12 @@ export class RecordCounts {
   ) {}
 
   async add(collection: SharedCollection): Promise<void> {
-    const { limit, plural } = sharedKinds[collection];
+    const { limit } = sharedKinds[collection];
     if (!this.locked && this.countOf(collection) + SAFE_MARGIN >= limit) {
       this.stored = await this.transaction.get(this.stored.ref);
       this.locked = true;
     }
-    if (this.countOf(collection) >= limit) {
-      const most = limit.toLocaleString('en-US');
-      throw new Refusal(
-        'limit-reached',
-        `A trip can hold at most ${most} ${plural}. Delete some to make room.`,
-      );
-    }
+    if (this.countOf(collection) >= limit) throw tooManyRecords(collection);
     this.change(collection, 1);
   }
 

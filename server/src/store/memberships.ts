@@ -1,4 +1,4 @@
-import { DAY_MS, maxCount, type Member, Refusal, type Trip } from '@wayhuddle/domain';
+import { DAY_MS, maxCount, type Member, Refusal, tooManyTrips, type Trip } from '@wayhuddle/domain';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { collection, inTrip, keptFor, nextRev, profileDoc, synced } from './documents';
 import { accountIn } from './profiles';
@@ -24,12 +24,7 @@ export async function admit(transaction: Transaction, userId: string): Promise<s
     throw new Refusal('invalid', 'Your account is partly deleted. Finish deleting it in Settings.');
   }
   const trips = await collection('trips').where('memberIds', 'array-contains', userId).count().get();
-  if (trips.data().count >= maxCount.trips) {
-    throw new Refusal(
-      'limit-reached',
-      `You can be in at most ${maxCount.trips} trips. Leave or delete one first.`,
-    );
-  }
+  if (trips.data().count >= maxCount.trips) throw tooManyTrips();
   return profile.displayName ?? UNNAMED;
 }
 

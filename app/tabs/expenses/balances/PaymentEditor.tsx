@@ -47,18 +47,7 @@ export function PaymentEditor({ route: { params } }: ScreenProps<'PaymentEditor'
           )}
         />
       ))}
-      <Controller
-        control={control}
-        name="date"
-        render={({ field, fieldState }) => (
-          <DayInput
-            label="Date"
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <DayInput control={control} name="date" label="Date" />
     </EntryEditorScreen>
   );
 }

@@ -14,7 +14,6 @@ const AROUND_TIME = 72;
 const checksTheEnd = { deps: 'endTime' } as const;
 
 export function WhenFields({ control, trip }: Pick<StopForm, 'control'> & { trip: Trip }) {
-  const date = useController({ control, name: 'date' });
   const start = useController({ control, name: 'startTime', rules: checksTheEnd });
   const end = useController({ control, name: 'endTime' });
   const overnight = useController({ control, name: 'endsNextDay', rules: checksTheEnd });
@@ -28,14 +27,7 @@ export function WhenFields({ control, trip }: Pick<StopForm, 'control'> & { trip
 
   return (
     <>
-      <DayInput
-        label="Date"
-        value={date.field.value}
-        onChange={date.field.onChange}
-        min={trip.startDate}
-        max={trip.endDate}
-        error={date.fieldState.error?.message}
-      />
+      <DayInput control={control} name="date" label="Date" min={trip.startDate} max={trip.endDate} />
       <View>
         <View style={styles.times}>
           <TimeInput
