@@ -8,20 +8,21 @@ const DRAW_AHEAD = 250;
 const UNANCHORED = { disabled: true };
 
 export interface ListProps<Item> extends Omit<FlashListProps<Item>, 'drawDistance'> {
-  /** Names how the rows are drawn, in a list where all can change at once. */
-  look?: string;
+  /** Drops the rows that are out of sight, ahead of a change that redraws every row. */
+  isSparse?: boolean;
   ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A recycled list that shows one screenful first, and draws the rows around it when the app is idle. */
-export function List<Item>({ look = '', ...props }: ListProps<Item>) {
-  const [settledLook, setSettledLook] = useState<string>();
-  useEffect(() => void whenIdle().then(() => setSettledLook(look)), [look]);
+export function List<Item>({ isSparse, ...props }: ListProps<Item>) {
+  // A list holds the row that it opens on only briefly, and the rows above must be measured by then.
+  const [drawsAhead, setDrawsAhead] = useState(props.initialScrollIndex !== undefined);
+  useEffect(() => void whenIdle().then(() => setDrawsAhead(true)), []);
   return (
     <FlashList
       maintainVisibleContentPosition={UNANCHORED}
       {...props}
-      drawDistance={look === settledLook ? DRAW_AHEAD : 0}
+      drawDistance={drawsAhead && !isSparse ? DRAW_AHEAD : 0}
     />
   );
 }

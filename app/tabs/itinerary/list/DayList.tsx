@@ -55,8 +55,17 @@ export const DayList = memo(function DayList({ tripId, schedule, savedId }: Prop
     ({ type, section }: Row) => (section < first.section ? `earlier ${type}` : type),
     [first],
   );
-  const { listRef, inSight, hasJumped, followScroll, holdTarget, showSection, showStop, toggleCompact } =
-    useListPlace(tripId, sections, first.section, isCompact);
+  const {
+    listRef,
+    inSight,
+    hasJumped,
+    isSparse,
+    followScroll,
+    holdTarget,
+    showSection,
+    showStop,
+    toggleCompact,
+  } = useListPlace(tripId, sections, first.section, isCompact);
 
   useEffect(() => {
     const lookAt = (section: string) => fillInLegs(tripId, section === OUTSIDE ? endDate : section);
@@ -122,14 +131,14 @@ export const DayList = memo(function DayList({ tripId, schedule, savedId }: Prop
         renderItem={draw}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        look={isCompact ? 'compact' : 'full'}
+        isSparse={isSparse}
         maintainVisibleContentPosition={ANCHORED}
         stickyHeaderIndices={headerIndices}
         // For its first moments the list keeps returning to this row, which would undo a jump.
         initialScrollIndex={(!hasJumped && first.index) || undefined}
         onScroll={followScroll}
         onCommitLayoutEffect={holdTarget}
-        // Changing the view redraws every mounted row, so few are kept out of sight.
+        // Changing the view redraws every mounted row, so none are kept for later.
         maxItemsInRecyclePool={0}
       />
       <FloatingButton label="Add stop" onPress={() => add(inSight.getState())} />

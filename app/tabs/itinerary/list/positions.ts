@@ -4,7 +4,7 @@ import { edgesOf } from '../../../components/List';
 import type { Row } from './rows';
 
 /** Scrolled exactly to a header, a list can fall a fraction short and keep the day before stuck. */
-const PAST_THE_EDGE = 2;
+export const PAST_THE_EDGE = 2;
 /** A row with no more than this showing has been scrolled past. */
 const SLIVER = 24;
 
@@ -42,6 +42,11 @@ export function wayToStop(list: ListRef, row: Row): Target | null {
   const room = list.getWindowSize().height;
   if (stop.bottom > header.height + SLIVER && stop.bottom <= room) return null;
   return stop.bottom - header.top < room * 0.7 ? start : { index, viewOffset: (stop.height - room) * 0.4 };
+}
+
+export function presentPlace(list: ListRef): Target {
+  const index = rowAt(list, 0);
+  return { index, viewOffset: -edgesOf(list, index).top };
 }
 
 /** The place to keep around a tapped header: the header itself, or the first stop below it if it is stuck. */

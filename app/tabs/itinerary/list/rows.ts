@@ -10,6 +10,8 @@ export type Row = { key: string; section: string } & (
   | { type: 'fullStop' | 'compactStop'; slot: Slot; index: number; count: number }
 );
 
+export const headerKey = (section: string): string => `header ${section}`;
+
 interface Layout {
   rows: Row[];
   sections: string[];
@@ -31,7 +33,7 @@ export function layOut(days: readonly string[], schedule: readonly Slot[], isCom
     headerIndices.push(rows.length);
     rows.push({
       type: 'header',
-      key: `header ${section}`,
+      key: headerKey(section),
       section,
       dayNumber: headerIndices.length,
       isCompact,

@@ -1,12 +1,17 @@
 import { type RefObject, useMemo, useRef, useState } from 'react';
-import { type ListRef, rowsOf, type Target } from './positions';
+import { type ListRef, PAST_THE_EDGE, presentPlace, rowsOf, type Target } from './positions';
+
+const indexOf = (list: ListRef, key?: string) => rowsOf(list).findIndex((row) => row.key === key);
 
 /**
  * Moves a list to a row. Rows above it that are measured on arrival push it away, and the list makes up for that
- * only once the jump is over. Until then `holdTarget` does, after each layout.
+ * only once the jump is over. Until then `holdTarget` does, after each layout, as it does for the row that the list opens on.
  */
-export function useJump(listRef: RefObject<ListRef | null>) {
-  const underWay = useRef<{ key?: string; viewOffset: number; offset?: number }>(null);
+export function useJump(listRef: RefObject<ListRef | null>, firstKey: string) {
+  const underWay = useRef<{ key?: string; viewOffset: number; offset?: number } | null>({
+    key: firstKey,
+    viewOffset: PAST_THE_EDGE,
+  });
   const [hasJumped, setJumped] = useState(false);
 
   const moves = useMemo(
@@ -22,9 +27,16 @@ export function useJump(listRef: RefObject<ListRef | null>) {
         });
       },
 
+      /** Where the list is, or where it is going. */
+      place: (): Target | null => {
+        const [list, held] = [listRef.current, underWay.current];
+        if (!list) return null;
+        return held ? { index: indexOf(list, held.key), viewOffset: held.viewOffset } : presentPlace(list);
+      },
+
       holdTarget: () => {
         const [list, held] = [listRef.current, underWay.current];
-        const layout = held && list?.getLayout(rowsOf(list).findIndex(({ key }) => key === held.key));
+        const layout = held && list?.getLayout(indexOf(list, held.key));
         if (!list || !layout) return;
         const offset = layout.y + list.getFirstItemOffset() + held.viewOffset;
         if (offset !== held.offset) list.scrollToOffset({ offset, animated: false });

@@ -1,6 +1,7 @@
 import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { createStore } from 'zustand';
+import { whenIdle } from '../../../components/whenIdle';
 import { setTripPrefs, tripPrefs } from '../../../data/tripPrefs';
 import {
   isAtEnd,
@@ -12,6 +13,7 @@ import {
   topSection,
   wayToStop,
 } from './positions';
+import { headerKey } from './rows';
 import { useJump } from './useJump';
 
 /** Which day the list shows, and the ways to move it. The day is a store, so that scrolling redraws only the pills. */
@@ -19,12 +21,23 @@ export function useListPlace(tripId: string, sections: string[], firstSection: s
   const listRef = useRef<ListRef>(null);
   const [inSight] = useState(() => createStore(() => firstSection));
   const anchor = useRef<Target>(null);
-  const { jump, holdTarget, hasJumped } = useJump(listRef);
+  const { jump, place, holdTarget, hasJumped } = useJump(listRef, headerKey(firstSection));
+  const [isSparse, setSparse] = useState(true);
 
   useLayoutEffect(() => {
     if (anchor.current) jump(anchor.current);
     anchor.current = null;
-  }, [isCompact, jump]);
+  }, [isCompact, isSparse, jump]);
+
+  // On opening and in a new view, the rows in sight come first. Those above push the list as they are measured, by
+  // more than it can make up for by itself, so they are drawn under a jump.
+  useEffect(() => {
+    if (!isSparse) return;
+    void whenIdle().then(() => {
+      anchor.current = place();
+      setSparse(false);
+    });
+  }, [isSparse, place]);
 
   // New trip dates can take away the very day that is shown.
   useEffect(() => {
@@ -56,10 +69,11 @@ export function useListPlace(tripId: string, sections: string[], firstSection: s
 
       toggleCompact: (section: string) => {
         anchor.current = listRef.current && placeAt(listRef.current, section);
+        setSparse(true);
         setTripPrefs(tripId, { compactItinerary: !tripPrefs(tripId).compactItinerary });
       },
     }),
     [inSight, tripId, jump],
   );
-  return { listRef, inSight, hasJumped, holdTarget, ...moves };
+  return { listRef, inSight, hasJumped, isSparse, holdTarget, ...moves };
 }
