@@ -5,7 +5,19 @@ import { openItem } from './steps/checklist';
 import { expenseRow, swipeAndDelete } from './steps/expenses';
 import { searchPlaces, stopRow, toggleCompact } from './steps/itinerary';
 import { createTrip, fromTripMenu, setUpProfile } from './steps/trips';
-import { admin, expect, expectAccessible, lastCodeFor, newEmail, seed, stored, test } from './support';
+import {
+  admin,
+  expect,
+  expectAccessible,
+  lastCodeFor,
+  newEmail,
+  pauseUndoTime,
+  seed,
+  stored,
+  test,
+  untilDrawn,
+  untilTripsAreFetched,
+} from './support';
 import type { Phone } from './support/phone';
 
 const tag = '@a11y';
@@ -24,6 +36,7 @@ async function inspect({ page }: Phone, name: string) {
   for (const { colorScheme, width, height } of folder ? looks : looks.slice(0, 2)) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
+    await untilDrawn(page);
     await test.step(`${name}, ${colorScheme} at ${width}`, () => expectAccessible(page));
     if (folder) await page.screenshot({ path: `${folder}/${name}-${colorScheme}-${width}.png` });
   }
@@ -34,6 +47,8 @@ async function inspect({ page }: Phone, name: string) {
 async function seedSampleAfresh() {
   await admin.auth.deleteUsers(Object.keys(logins));
   for (const { id } of await stored.tripsOf(logins.mina)) await admin.db.doc(`trips/${id}`).delete();
+  const namesakes = await admin.db.collection('users').where('email', '==', logins.mina.email).get();
+  for (const { ref } of namesakes.docs) await ref.delete();
   await seedSample(seed);
 }
 
@@ -87,6 +102,7 @@ test('every screen of the sample trip passes axe', { tag }, async ({ phone }) =>
   }
 
   await mina.signIn(logins.mina.email);
+  await untilTripsAreFetched(mina);
   await visit('trips', expect(mina.page.getByLabel('3 unread')).toBeVisible());
   await visit('settings', mina.button('Settings').tap());
   await visit('dialog', mina.button('Delete account').tap(), 'Cancel');
@@ -136,5 +152,6 @@ test('every screen of the sample trip passes axe', { tag }, async ({ phone }) =>
   await mina.tab('Chat').tap();
   await visit('chat-offline', say(mina, 'No signal down here, see you at exit 10'));
   await mina.tab('Expenses').tap();
+  await pauseUndoTime(mina);
   await visit('undo', swipeAndDelete(expenseRow(mina, 'Market breakfast')));
 });

@@ -1,9 +1,19 @@
 import { expectSent, message, say, seedGroup } from './steps/chat';
 import { checklistProgress, tickBox } from './steps/checklist';
 import { expenseRow, logExpense, swipeAndDelete, tripTotal } from './steps/expenses';
-import { stopRow, toggleCompact, wayTo } from './steps/itinerary';
+import { notBegun, stopRow, toggleCompact, wayTo } from './steps/itinerary';
 import { fromTripMenu, generateInvite, joinWith, setUpProfile } from './steps/trips';
-import { expect, near, newEmail, router, seed, stored, test } from './support';
+import {
+  expect,
+  near,
+  newEmail,
+  pauseUndoTime,
+  router,
+  seed,
+  stored,
+  test,
+  untilTripsAreFetched,
+} from './support';
 
 test.describe('acceptance', { tag: '@acceptance' }, () => {
   test('1. a new account has no trips yet', async ({ phone }) => {
@@ -43,6 +53,7 @@ test.describe('acceptance', { tag: '@acceptance' }, () => {
     for (const each of [mina, jonas]) {
       await each.openTrip(trip);
       await expect(each.text('Say hello to your group')).toBeVisible();
+      await untilTripsAreFetched(each);
     }
     await say(mina, 'hi');
     await expect(message(jonas, 'hi')).toBeVisible({ timeout: 3000 });
@@ -62,18 +73,20 @@ test.describe('acceptance', { tag: '@acceptance' }, () => {
   });
 
   test('6. two stops in Korea have a travel time', async ({ person }) => {
-    const { users, trip } = await seedGroup();
+    const user = await seed.user('Mina');
+    const trip = await seed.trip([user], notBegun);
     await seed.stops(trip, [near('Jagalchi Market'), near('Gimhae International Airport')]);
-    const mina = await person(users[0]);
+    const mina = await person(user);
     await mina.openTrip(trip, 'Itinerary');
     await expect(wayTo(mina, 'Stop 2')).toHaveText(/^~\d+ min by car$/);
   });
 
   test('7. Korea then Japan shows "—", and the router is not asked', async ({ person }) => {
-    const { users, trip } = await seedGroup();
+    const user = await seed.user('Mina');
+    const trip = await seed.trip([user], notBegun);
     const [busan, ...fukuoka] = [near('Busan Station'), near('Fukuoka Airport'), near('Hakata Station')];
     await seed.stops(trip, [busan, ...fukuoka]);
-    const mina = await person(users[0]);
+    const mina = await person(user);
     await mina.openTrip(trip, 'Itinerary');
     await expect(wayTo(mina, 'Stop 2').getByText('—', { exact: true })).toBeVisible();
     // The pair after it has been asked for and answered, so the first has had its turn.
@@ -83,9 +96,10 @@ test.describe('acceptance', { tag: '@acceptance' }, () => {
   });
 
   test('8. the trip name in a day header toggles the compact view', async ({ person }) => {
-    const { users, trip } = await seedGroup();
+    const user = await seed.user('Mina');
+    const trip = await seed.trip([user], notBegun);
     await seed.stops(trip, [near('Jagalchi Market'), near('Busan Station')]);
-    const mina = await person(users[0], { locale: 'en-GB' });
+    const mina = await person(user, { locale: 'en-GB' });
     await mina.openTrip(trip, 'Itinerary');
     await expect(wayTo(mina, 'Stop 2')).toContainText('by car');
     await toggleCompact(mina);
@@ -110,6 +124,7 @@ test.describe('acceptance', { tag: '@acceptance' }, () => {
     await seed.expenses(trip, [{ title: 'Taxi', amount: '12000' }]);
     const mina = await person(users[0]);
     await mina.openTrip(trip, 'Expenses');
+    await pauseUndoTime(mina);
     await swipeAndDelete(expenseRow(mina, 'Taxi'));
     await mina.button('Undo').tap();
     await expect(expenseRow(mina, 'Taxi')).toBeVisible();

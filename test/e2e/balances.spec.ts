@@ -5,14 +5,13 @@ import {
   markPaid,
   openSplit,
   ownBalance,
-  pauseUndoTime,
   saveEditor,
   seedGroup,
   suggestions,
   swipeAndDelete,
   tripTotal,
 } from './steps/expenses';
-import { expect, expectAccessible, test } from './support';
+import { expect, expectAccessible, pauseUndoTime, test } from './support';
 
 test(
   'four people spend in three currencies, partly offline, and settle up',
@@ -101,9 +100,11 @@ test(
       await expect(rest).toContainText('100,000 KRW');
       await markPaid(priya, 'You pay Mina');
     });
+    await expect(suggestions(jonas)).toHaveCount(2);
     await markPaid(jonas, 'You pay Mina');
 
     await test.step('payer and receiver both mark one payment', async () => {
+      await expect(suggestions(theo)).toHaveCount(1);
       await theo.goOffline();
       await markPaid(theo, 'You pay Mina');
       await expect(suggestions(mina)).toHaveText([/Theo pays you144,000 KRW/]);

@@ -138,20 +138,20 @@ test.describe('reading', { tag: '@chat' }, () => {
 
   test('a chat that just fills the screen shows whole, by day and by sender', async ({ person }) => {
     const { users, trip } = await seedGroup();
-    const sentAt = Date.parse('2026-04-07T09:10+09:00');
+    const sentAt = Date.parse('2020-04-07T09:10+09:00');
     await seed.messages(trip, [
       ...history(8, users[1].id, sentAt - DAY_MS),
       {
         text: 'From the subway',
         senderId: users[1].id,
         sentAt,
-        writtenAt: Date.parse('2026-04-07T09:00+09:00'),
+        writtenAt: Date.parse('2020-04-07T09:00+09:00'),
       },
     ]);
     const mina = await person(users[0], { timezoneId: 'Asia/Seoul', locale: 'en-GB' });
     await mina.openTrip(trip);
-    await expect(mina.text('Mon, Apr 6, 2026')).toBeInViewport();
-    await expect(mina.text('Tue, Apr 7, 2026')).toBeInViewport();
+    await expect(mina.text('Mon, Apr 6, 2020')).toBeInViewport();
+    await expect(mina.text('Tue, Apr 7, 2020')).toBeInViewport();
     await expect(mina.text('written 09:00 · sent 09:10')).toBeInViewport();
     await expect(mina.text('Jonas')).toHaveCount(2);
     await expect(mina.text('New messages'), 'all of it is from before she joined').toBeHidden();

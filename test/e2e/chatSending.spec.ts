@@ -11,9 +11,6 @@ import {
 import { dialogButton, fromTripMenu } from './steps/trips';
 import { expect, expectAccessible, seed, stored, test } from './support';
 
-/** A request has to time out first. */
-const UNTIL_FAILED = { timeout: 45_000 };
-
 const storedTexts = async (trip) =>
   (await stored.records(trip, 'messages'))
     .sort((a, b) => a.sentAt - b.sentAt || a.sequence - b.sequence)
@@ -80,7 +77,7 @@ test.describe('sending', { tag: '@chat' }, () => {
       await expect.poll(() => storedTexts(trip)).toEqual(['landed']);
       await expect(message(mina, 'landed')).toContainText('sending');
       mina.network.restore();
-      await expectSent(mina, 'landed', UNTIL_FAILED.timeout);
+      await expectSent(mina, 'landed');
     });
 
     mina.network.stall();
@@ -91,13 +88,13 @@ test.describe('sending', { tag: '@chat' }, () => {
     await mina.button('Back').tap();
     await mina.openTrip(otherTrip);
     await say(mina, 'elsewhere');
-    await expect(message(mina, 'elsewhere')).toContainText('failed', UNTIL_FAILED);
+    await expect(message(mina, 'elsewhere')).toContainText('failed');
     await message(mina, 'elsewhere').getByRole('button', { name: 'Retry' }).tap();
     await expect(message(mina, 'elsewhere')).toContainText('sending');
     await mina.button('Back').tap();
     await mina.openTrip(trip);
 
-    await expect(mina.text('failed')).toHaveCount(3, UNTIL_FAILED);
+    await expect(mina.text('failed')).toHaveCount(3);
     await expect(message(mina, 'third').getByRole('button', { name: 'Retry' })).toBeInViewport();
     await expectAccessible(mina.page);
     await message(mina, 'second').getByRole('button', { name: 'Delete' }).tap();
@@ -105,12 +102,12 @@ test.describe('sending', { tag: '@chat' }, () => {
     await expect(messages(mina)).toHaveCount(3);
 
     mina.network.restore();
-    await expectSent(mina, 'third', UNTIL_FAILED.timeout);
+    await expectSent(mina, 'third');
     await expectInOrder(mina, ['landed', 'first', 'third']);
     // A stalled request can still land, so the deletion may follow the message or take its place.
-    await expect.poll(() => storedTexts(trip), UNTIL_FAILED).toEqual(['landed', 'first', '', 'third']);
+    await expect.poll(() => storedTexts(trip)).toEqual(['landed', 'first', '', 'third']);
     await expect(mina.text('second')).toBeHidden();
-    await expect.poll(() => storedTexts(otherTrip), UNTIL_FAILED).toEqual(['elsewhere']);
+    await expect.poll(() => storedTexts(otherTrip)).toEqual(['elsewhere']);
   });
 
   test('the composer keeps what was typed', async ({ person }) => {

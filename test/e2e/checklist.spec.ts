@@ -8,9 +8,8 @@ import {
   openItem,
   tickBox,
 } from './steps/checklist';
-import { pauseUndoTime } from './steps/expenses';
 import { fromTripMenu } from './steps/trips';
-import { drag, expect, expectAccessible, seed, stored, test } from './support';
+import { drag, expect, expectAccessible, pauseUndoTime, seed, stored, test } from './support';
 
 const tag = '@checklist';
 

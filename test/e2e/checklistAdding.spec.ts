@@ -7,9 +7,8 @@ import {
   tickBox,
   typeItems,
 } from './steps/checklist';
-import { pauseUndoTime } from './steps/expenses';
 import { fromTripMenu } from './steps/trips';
-import { expect, expectAccessible, seed, stored, test } from './support';
+import { expect, expectAccessible, pauseUndoTime, seed, stored, test } from './support';
 
 const tag = '@checklist';
 

@@ -8,7 +8,7 @@ import {
   tripTotal,
 } from './steps/expenses';
 import { chooseCurrency, fromTripMenu } from './steps/trips';
-import { admin, expect, expectAccessible, seed, stored, test } from './support';
+import { admin, expect, expectAccessible, pauseUndoTime, seed, stored, test } from './support';
 
 const tag = '@expenses';
 const understood = ({ page }) => page.getByTestId('understood');
@@ -117,7 +117,7 @@ test('a German phone in Seoul and an American one in Honolulu agree', { tag }, a
       amount: '7,40',
       currency: 'USD',
       rate: '0,925',
-      date: '2027-05-01',
+      date: '2021-05-01',
     });
     await saveEditor(phone);
     await expect(phone.text(/^Sat, May 1/)).toBeVisible();
@@ -211,6 +211,7 @@ test(
     await saveEditor(mina);
     // The server now knows of no such payer.
     await admin.db.doc(`trips/${trip.id}/guests/${guest.id}`).delete();
+    await pauseUndoTime(mina);
     await mina.goOnline();
 
     await expect(mina.page.getByTestId('toast')).toContainText('“Ferry” was not saved');

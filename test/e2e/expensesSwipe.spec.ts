@@ -1,26 +1,31 @@
 import type { Locator } from '@playwright/test';
-import {
-  expenseRow,
-  logExpense,
-  pauseUndoTime,
-  seedGroup,
-  storedLedger,
-  swipeAndDelete,
-  tripTotal,
-} from './steps/expenses';
+import { expenseRow, logExpense, seedGroup, storedLedger, swipeAndDelete, tripTotal } from './steps/expenses';
 import { fromTripMenu } from './steps/trips';
-import { expect, expectAccessible, seed, stored, swipe, test, touch, untilDrawn } from './support';
+import {
+  expect,
+  expectAccessible,
+  pauseUndoTime,
+  seed,
+  stored,
+  swipe,
+  test,
+  touch,
+  untilDrawn,
+} from './support';
 
 const tag = '@expenses';
 const OPEN = -88;
 
-/** How far a row has slid from its place. */
-const slide = (row: Locator) =>
-  row.evaluate((card) =>
-    Math.round(
-      card.lastElementChild.getBoundingClientRect().x - card.getBoundingClientRect().x - card.clientLeft,
+/** How far each row has slid from its place. */
+const slides = (rows: Locator) =>
+  rows.evaluateAll((cards) =>
+    cards.map((card) =>
+      Math.round(
+        card.lastElementChild.getBoundingClientRect().x - card.getBoundingClientRect().x - card.clientLeft,
+      ),
     ),
   );
+const slide = async (row: Locator) => (await slides(row))[0];
 
 test('a row follows the finger, opens alone, and shuts when left alone', { tag }, async ({ person }) => {
   const { users, trip } = await seedGroup(['Mina', 'Jonas']);
@@ -93,10 +98,15 @@ test('a row follows the finger, opens alone, and shuts when left alone', { tag }
     await mina.page.mouse.wheel(0, 5000);
     await expect(last).toBeInViewport();
     await expect(mina.button('Delete')).toBeHidden();
-    const slides = async () => [
-      ...new Set(await Promise.all((await mina.page.getByTestId('expense').all()).map(slide))),
-    ];
-    await expect.poll(slides).toEqual([0]);
+    await expect
+      .poll(async () => new Set(await slides(mina.page.getByTestId('expense'))))
+      .toEqual(new Set([0]));
+
+    // Until the row that was open has slid shut, out of sight, a tap would only dismiss it.
+    await mina.page.mouse.wheel(0, -5000);
+    await expect(first).toBeInViewport();
+    await expect(mina.button('Delete')).toBeHidden();
+    await mina.page.mouse.wheel(0, 5000);
     await last.tap();
     await mina.button('Close').tap();
     await expect(last).toBeInViewport();

@@ -11,11 +11,11 @@ import {
   topHeaderText,
 } from './steps/itinerary';
 import { fromTripMenu } from './steps/trips';
-import { expect, expectAccessible, seed, stored, test } from './support';
+import { expect, expectAccessible, seed, stored, test, untilTripsAreFetched } from './support';
 
 const tag = '@itinerary';
 const today = localDay(Date.now());
-const topOf = async (locator) => Math.round((await locator.boundingBox()).y);
+const topOf = async (locator) => Math.round((await locator.boundingBox())?.y);
 const scrollBy = (phone, top: number) =>
   phone.page.getByTestId('itinerary').evaluate((list, top) => list.scrollBy({ top }), top);
 const slidePills = (phone, left: number) =>
@@ -76,7 +76,9 @@ test('it opens on today, and the day pills jump and follow the scroll', { tag },
   await dayPill(mina, 60).tap();
   await expect(stopRow(mina, '60d')).toBeInViewport();
   await expect(dayPill(mina, 60)).toBeChecked();
-  expect(await topOf(mina.text('Note on 60d'))).toBeLessThan((await topOf(mina.button('Add stop'))) - 32);
+  await expect
+    .poll(() => topOf(mina.text('Note on 60d')))
+    .toBeLessThan((await topOf(mina.button('Add stop'))) - 32);
 
   await slidePills(mina, 0);
   await dayPill(mina, 2).tap();
@@ -92,6 +94,7 @@ test('after a stop is added from the chat, it opens on that stop', { tag }, asyn
   await seed.messages(trip, [{ text: 'Night market' }, { text: 'Tea house' }]);
   const mina = await person(user);
   await mina.openTrip(trip);
+  await untilTripsAreFetched(mina);
   // The second time, the itinerary is already drawn behind the chat.
   for (const [title, day] of Object.entries({ 'Night market': 51, 'Tea house': 12 })) {
     await mina.tab('Chat').tap();
@@ -168,6 +171,7 @@ test(
     await seed.stops(trip, [{ title: 'First' }, { title: 'Second', date: '2037-05-04' }]);
     const mina = await person(user, { viewport: { width: 390, height: 1300 } });
     await mina.openTrip(trip, 'Itinerary');
+    await expect(stopRow(mina, 'First')).toBeVisible();
     await fromTripMenu(mina, 'Edit trip');
     await mina.page.getByLabel('Start date').fill('2037-05-03');
     await mina.button('Save').tap();
@@ -182,8 +186,10 @@ test(
       header('Outside trip dates'),
       stopRow(mina, 'First'),
     ];
-    const tops = await Promise.all(order.map(topOf));
-    expect(tops).toEqual([...tops].sort((a, b) => a - b));
+    await expect(async () => {
+      const tops = await Promise.all(order.map(topOf));
+      for (const [index, top] of tops.slice(1).entries()) expect(top).toBeGreaterThan(tops[index]);
+    }).toPass();
 
     await editStop(mina, 'First', { title: 'Renamed' });
     await expect

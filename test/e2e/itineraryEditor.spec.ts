@@ -2,20 +2,21 @@ import {
   deleteStop,
   editStop,
   fillStop,
+  notBegun,
   pickPlace,
   saveStop,
   searchPlaces,
   stopRow,
   wayTo,
 } from './steps/itinerary';
-import { at, expect, expectAccessible, near, newId, placeFinder, seed, stored, test } from './support';
+import { at, expect, expectAccessible, holdCalls, newId, placeFinder, seed, stored, test } from './support';
 
 const tag = '@itinerary';
 const results = (phone) => phone.page.getByTestId('place-result');
 
 test('the editor checks what is typed, and asks before anything is lost', { tag }, async ({ person }) => {
   const user = await seed.user('Mina');
-  const trip = await seed.trip([user]);
+  const trip = await seed.trip([user], notBegun);
   const [, arrival] = await seed.stops(trip, [
     at('Seoul Station'),
     { title: 'Arrive', ...at('Busan Station') },
@@ -82,20 +83,19 @@ test(
   { tag },
   async ({ person }) => {
     const user = await seed.user('Mina');
-    const trip = await seed.trip([user]);
-    const ramen = near('Nakasu');
-    await seed.stops(trip, [ramen]);
+    const trip = await seed.trip([user], notBegun);
+    await seed.stops(trip, [at('Nakasu')]);
     const mina = await person(user);
     await mina.openTrip(trip, 'Itinerary');
     await mina.button('Add stop').tap();
 
     const isForPalace = (request) => request.postData()?.includes('Gyeongbokgung') ?? false;
-    const release = await placeFinder.hold(`Gyeongbokgung&lat=${ramen.lat.toFixed(6)}`);
+    const release = await holdCalls(mina, 'placeSearch', 'Gyeongbokgung');
     await Promise.all([mina.page.waitForRequest(isForPalace), searchPlaces(mina, 'Gyeongbokgung')]);
     const lateAnswer = mina.page.waitForEvent('requestfinished', isForPalace);
     await mina.field('Search places').fill('Station');
     await expect(results(mina).first()).toHaveText(/^Hakata StationFukuoka, .*Japan$/);
-    await release();
+    release();
     await lateAnswer;
     await expectAccessible(mina.page);
     await expect(mina.text('© OpenStreetMap contributors')).toBeVisible();
@@ -118,7 +118,7 @@ test(
   { tag },
   async ({ person }) => {
     const user = await seed.user('Mina');
-    const trip = await seed.trip([user]);
+    const trip = await seed.trip([user], notBegun);
     await seed.stops(trip, [at('Seoul Station'), { title: 'Sleep', ...at('Nakasu') }]);
     const mina = await person(user);
     await mina.openTrip(trip, 'Itinerary');
@@ -157,7 +157,7 @@ test(
   { tag },
   async ({ person }) => {
     const user = await seed.user('Mina');
-    const trip = await seed.trip([user]);
+    const trip = await seed.trip([user], notBegun);
     const mina = await person(user);
     const asked: string[] = [];
     await mina.page.exposeFunction('noteAsked', (name: string) => asked.push(name));

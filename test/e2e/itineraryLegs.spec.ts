@@ -1,6 +1,6 @@
 import { addDays } from '@wayhuddle/domain';
-import { addStop, deleteStop, editStop, wayTo } from './steps/itinerary';
-import { expect, expectAccessible, near, router, seed, stored, test } from './support';
+import { addStop, deleteStop, editStop, notBegun, wayTo } from './steps/itinerary';
+import { expect, expectAccessible, holdCalls, near, router, seed, stored, test } from './support';
 
 const tag = '@itinerary';
 const tall = { viewport: { width: 390, height: 2600 } };
@@ -64,7 +64,7 @@ test(
   { tag },
   async ({ person }) => {
     const user = await seed.user('Mina');
-    const trip = await seed.trip([user]);
+    const trip = await seed.trip([user], notBegun);
     const [market, beach] = [near('Jagalchi Market'), near('Haeundae Beach')];
     await seed.stops(trip, [
       { title: 'Market', startTime: '09:00', ...market },
@@ -83,10 +83,7 @@ test(
     await expect(wayTo(mina, 'Beach')).toHaveText(direct);
     expect(await router.requests(`${market.match};${beach.match}`)).toHaveLength(1);
 
-    // The answer is held between the server and the phone, where no deadline of the server's can end it.
-    let release = () => {};
-    const held = new Promise<void>((resolve) => (release = resolve));
-    await mina.page.route('**/travelTime', (route) => held.then(() => route.continue()));
+    const release = await holdCalls(mina, 'travelTime');
     await editStop(mina, 'Beach', { start: '07:00' });
     await expect(wayTo(mina, 'Market').getByRole('progressbar')).toBeVisible();
     await editStop(mina, 'Market', { place: 'Nakasu' });
@@ -103,7 +100,7 @@ test(
   { tag },
   async ({ person }) => {
     const user = await seed.user('Mina');
-    const trip = await seed.trip([user]);
+    const trip = await seed.trip([user], notBegun);
     await seed.stops(trip, [
       { title: 'Market', startTime: '09:00', ...near('Jagalchi Market') },
       { title: 'Airport', startTime: '14:00', ...near('Gimhae International Airport') },
@@ -143,7 +140,7 @@ test(
       Partial: (match: string) => router.answer(match, 200, { code: 'Ok', routes: [{}] }),
     };
     const user = await seed.user('Mina');
-    const trip = await seed.trip([user]);
+    const trip = await seed.trip([user], notBegun);
     const stops = ['Start', ...Object.keys(faults)].map((title, index) => ({
       title,
       ...near(index % 2 ? 'Busan Station' : 'Jagalchi Market'),
@@ -162,7 +159,7 @@ test(
 
 test('a tap on "unavailable" asks afresh where no route was found', { tag }, async ({ person }) => {
   const user = await seed.user('Mina');
-  const trip = await seed.trip([user]);
+  const trip = await seed.trip([user], notBegun);
   const beach = near('Haeundae Beach');
   await seed.stops(trip, [near('Jagalchi Market'), { title: 'Beach', ...beach }]);
   const reopenRoad = await router.answer(beach.match, 400, { code: 'NoRoute' });

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { addDays } from '@wayhuddle/domain';
 import ICAL from 'ical.js';
+import { zoneAtHour } from '../support/zones';
 import { editStop, saveStop, stopRow, wayTo } from './steps/itinerary';
 import { fromTripMenu } from './steps/trips';
 import { at, expect, expectAccessible, near, router, seed, test } from './support';
@@ -20,9 +21,7 @@ test(
   async ({ person }) => {
     // A zone in which it is just past noon, and a phone that is twelve hours away from it.
     const now = new Date();
-    const hoursAhead = 12 - now.getUTCHours();
-    const zoneAt = (hours: number) => `Etc/GMT${hours > 0 ? '-' : '+'}${Math.abs(hours)}`;
-    const here = { date: now.toISOString().slice(0, 10), timeZone: zoneAt(hoursAhead) };
+    const here = { date: now.toISOString().slice(0, 10), timeZone: zoneAtHour(12, now) };
 
     const user = await seed.user('Mina');
     const trip = await seed.trip([user], {
@@ -40,7 +39,7 @@ test(
       { title: 'Check in', startTime: '15:00', ...(await airportIn25Minutes()), ...here },
       { title: 'Ramen', startTime: '19:00', ...at('Nakasu'), ...here },
     ]);
-    const timezoneId = zoneAt(hoursAhead > 0 ? hoursAhead - 12 : hoursAhead + 12);
+    const timezoneId = zoneAtHour(0, now);
     const mina = await person(user, { locale: 'en-GB', timezoneId, viewport: { width: 390, height: 1200 } });
     const outlook = mina.page.getByTestId('now-next').filter({ visible: true });
     const plan = /^Now: Painted lanesuntil 13:45Next: Check in15:00Leave by 14:35 · ~25 min by car$/;

@@ -26,13 +26,14 @@ export async function say(phone: Phone, text: string) {
   await expect(phone.field('Message')).toHaveValue('');
 }
 
-export const expectSent = (phone: Phone, text: string, timeout?: number) =>
-  expect(message(phone, text).getByRole('img', { name: 'sent' })).toBeVisible({ timeout });
+export const expectSent = (phone: Phone, text: string) =>
+  expect(message(phone, text).getByRole('img', { name: 'sent' })).toBeVisible();
 
 /** Rows are recycled, so their order is where they are drawn and not where they are in the page. */
 export async function expectInOrder(phone: Phone, texts: string[]) {
   async function drawnOrder() {
     const boxes = await Promise.all(texts.map((text) => message(phone, text).boundingBox()));
+    if (boxes.includes(null)) return [];
     const topOf = (text: string) => boxes[texts.indexOf(text)]!.y;
     return [...texts].sort((a, b) => topOf(a) - topOf(b));
   }

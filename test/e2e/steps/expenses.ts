@@ -52,27 +52,6 @@ export async function swipeAndDelete(row: Locator) {
   await expect(row).toBeHidden();
 }
 
-/** Stops the page's five-second timers, so that a slow machine cannot miss an Undo. Returns the way to end them. */
-export async function pauseUndoTime({ page }: Phone) {
-  const end = await page.evaluateHandle(() => {
-    const { setTimeout, clearTimeout } = window;
-    const paused = new Map();
-    Object.assign(window, {
-      setTimeout(run, delay, ...rest) {
-        if (delay !== 5000) return setTimeout(run, delay, ...rest);
-        const id = setTimeout(() => undefined);
-        paused.set(id, run);
-        return id;
-      },
-      clearTimeout: (id) => paused.delete(id) || clearTimeout(id),
-    });
-    return () => {
-      for (const [id, run] of [...paused]) if (paused.delete(id)) run();
-    };
-  });
-  return () => end.evaluate((run) => run());
-}
-
 /** From the expense editor. Returns the sheet. */
 export async function openSplit(phone: Phone, mode: 'Equally' | 'By shares' | 'By amounts') {
   await phone.button(/^Split: /).tap();

@@ -1,6 +1,9 @@
 import { expect } from '@playwright/test';
 import type { Phone } from '../support/phone';
 
+/** A trip that has not begun has no Now / Next, which would change with the time of day at its places. */
+export const notBegun = { startDate: '2037-05-01' };
+
 /** The card or line of each stop with this title. The list recycles rows, so their order in the page means nothing. */
 export const stopRow = ({ page }: Phone, title: string) =>
   page.getByTestId('stop').filter({ has: page.getByText(title, { exact: true }) });

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import type { Profile } from '@wayhuddle/domain';
 import { seed } from '../../support/seed';
+import { untilTripsAreFetched, wakeListenersAsTheyStart } from './listeners';
 import { createPhone, type Phone, type PhoneOptions } from './phone';
 
 type Person = Profile & Phone;
@@ -22,8 +23,10 @@ export const test = base.extend<Fixtures>({
     await provide(async (options) => {
       const phone = await createPhone(browser, baseURL!, options);
       phones.push(phone);
+      wakeListenersAsTheyStart(phone);
       await phone.restart();
-      return phone;
+      // What a phone takes offline must not depend on how quickly the test got there.
+      return { ...phone, goOffline: () => untilTripsAreFetched(phone).then(phone.goOffline) };
     });
 
     const unexpected = phones

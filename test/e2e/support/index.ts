@@ -4,4 +4,7 @@ export * from '../../support/seed';
 export * from '../../support/standIns';
 export * from './accessibility';
 export * from './fixtures';
+export * from './holdCalls';
+export * from './listeners';
 export * from './touch';
+export * from './undoTime';
