@@ -1,3 +1,4 @@
+import { setInterval } from 'node:timers/promises';
 import type { CallName, CallReply, Profile } from '@wayhuddle/domain';
 import type { DocumentData } from 'firebase-admin/firestore';
 import type { CallableRequest } from 'firebase-functions/https';
@@ -66,15 +67,13 @@ export async function newGroup() {
   return { owner, member, third, stranger, trip, tripId: trip.id };
 }
 
-/** Waits for a trigger's work, by listening. */
-export const documentBecomes = (path: string, isDone: (data?: DocumentData) => boolean) =>
-  new Promise<DocumentData | undefined>((resolve, reject) => {
-    const stop = admin.db.doc(path).onSnapshot((snapshot) => {
-      if (!isDone(snapshot.data())) return;
-      stop();
-      resolve(snapshot.data());
-    }, reject);
-  });
+/** Waits for a trigger's work. It asks, since the emulator can miss or fail a write as a listener starts or stops. */
+export async function documentBecomes(path: string, isDone: (data?: DocumentData) => boolean) {
+  for await (const document of setInterval(20, admin.db.doc(path))) {
+    const data = (await document.get()).data();
+    if (isDone(data)) return data;
+  }
+}
 
 /** Waits until every document under the trip has gone, and gives the names of the collections still there. */
 export async function leftAfterPurge(tripId: string): Promise<string[]> {

@@ -1,8 +1,10 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:http2';
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
+import { PassThrough } from 'node:stream';
 import { backend } from '../support/backend';
 import { openLink } from '../support/link';
+import { guardStream } from './guardStream';
 
 const UNAVAILABLE = { 'grpc-status': '14' };
 
@@ -20,6 +22,7 @@ export async function openGrpcLink() {
   const proxy = createServer((request, response) => {
     const isListen = request.url.endsWith('/Listen');
     const upstream = state === 'cut' || state === 'stall' ? undefined : emulator.request(request.headers);
+    const notices = new PassThrough().on('data', (bytes) => calls.has(onSwitch) && response.write(bytes));
     let isDamaged = !upstream;
     const passes = () => isListen || !(isDamaged ||= state !== 'restore');
 
@@ -29,25 +32,29 @@ export async function openGrpcLink() {
         Object.fromEntries(Object.entries(headers).filter(([name]) => /^grpc-/.test(name))),
       );
       response.end();
-      upstream?.resume();
     }
     /** A listener falls silent until the link is restored. A request fails. */
     function onSwitch() {
-      if (upstream && isListen) upstream[state === 'restore' ? 'resume' : 'pause']();
+      if (upstream && isListen) notices[state === 'restore' ? 'resume' : 'pause']();
       else if (state === 'cut' || (state === 'restore' && isDamaged)) finish(UNAVAILABLE);
     }
+
+    const pass = (bytes: Buffer) => (isListen ? notices : response).write(bytes);
+    const relay = isListen ? guardStream(pass, () => finish(UNAVAILABLE)) : pass;
 
     response.writeHead(200, { 'content-type': 'application/grpc' });
     response.on('close', () => finish(UNAVAILABLE));
     request.on('data', (bytes) => upstream?.write(bytes));
     request.on('end', () => (isListen ? finish(UNAVAILABLE) : upstream?.end()));
     upstream?.on('response', (headers) => 'grpc-status' in headers && passes() && finish(headers));
-    upstream?.on('data', (bytes) => passes() && calls.has(onSwitch) && response.write(bytes));
+    upstream?.on('data', (bytes) => passes() && calls.has(onSwitch) && relay(bytes));
     upstream?.on('trailers', (trailers) => passes() && finish(trailers));
     upstream?.on('error', () => finish(UNAVAILABLE));
     calls.add(onSwitch);
     onSwitch();
   });
+  const sockets: Socket[] = [];
+  proxy.on('connection', (socket) => sockets.push(socket));
   await once(proxy.listen(0, backend.host), 'listening');
 
   const switchTo = (next: typeof state) => () => {
@@ -65,6 +72,8 @@ export async function openGrpcLink() {
       switchTo('cut')();
       link.close();
       proxy.close();
+      // The SDK can leave one open, which would keep Jest from ending.
+      for (const socket of sockets) socket.destroy();
     },
   };
 }

@@ -5,7 +5,6 @@ import { connectAuthEmulator, initializeAuth, signInWithCustomToken } from 'fire
 import { connectFirestoreEmulator, disableNetwork, getFirestore, setLogLevel } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import { firebaseRemote } from '../../app/services/firebase/remote';
-import type { Remote, Snapshot } from '../../app/sync/ports';
 import { changesBy } from '../simulation/changes';
 import { type Run, startRun } from '../simulation/run';
 import { MemoryStorage } from '../simulation/storage';
@@ -17,27 +16,6 @@ setLogLevel('silent');
 
 const closers: (() => Promise<void>)[] = [];
 afterEach(() => Promise.all(closers.splice(0).map((close) => close())));
-
-/** Unlike Firestore, the emulator misses a write that comes while a listener starts. A second look finds it. */
-const lookingTwice = (remote: Remote): Remote => ({
-  ...remote,
-  listen(scope, since, onSnapshot, onError) {
-    let stopSecond: (() => void) | undefined;
-    const onSecond = (snapshot: Snapshot) => {
-      stopSecond?.();
-      onSnapshot(snapshot);
-    };
-    const onFirst = (snapshot: Snapshot) => {
-      if (since !== null) stopSecond ??= remote.listen(scope, since + 1, onSecond, onError);
-      onSnapshot(snapshot);
-    };
-    const stopFirst = remote.listen(scope, since, onFirst, onError);
-    return () => {
-      stopFirst();
-      stopSecond?.();
-    };
-  },
-});
 
 /** The real engine and Firebase remote, with a trip open, behind a link that the test can break. */
 export async function openPhone(
@@ -69,7 +47,7 @@ export async function openPhone(
     run.engine.setOnline(isOnline);
     await run.open(tripId);
     const remote = firebaseRemote({ auth, firestore, functions }, userId, (error) => reported.push(error));
-    return run.engine.connect(lookingTwice(remote));
+    return run.engine.connect(remote);
   }
 
   /** Resolves as soon as what the screens were told satisfies `isSo`. */

@@ -2,7 +2,7 @@ import { Dice } from '../simulation/dice';
 import { seed, stored } from '../support/seed';
 import { openPhone, type Phone } from './phone';
 
-/** Four chats of 250, because the emulator's cost for each write grows with the length of the chat. */
+/** Four chats of 250, because at each write the emulator sends every listener the whole chat again. */
 const SEEDS = [1, 2, 3, 4];
 const SHARES = [84, 83, 83];
 
@@ -66,8 +66,4 @@ async function chatOverBrokenLinks(chatSeed: number) {
   expect((await stored.records(trip, 'messages')).map(({ rev }) => rev)).toEqual(Array(252).fill(1));
 }
 
-test.each(SEEDS)(
-  '1,000 messages each arrive once, in their sender’s order: seed %i',
-  chatOverBrokenLinks,
-  120_000,
-);
+test.each(SEEDS)('1,000 messages each arrive once, in their sender’s order: seed %i', chatOverBrokenLinks);
