@@ -10,6 +10,11 @@ const nativeModules = [
   'lucide-react-native',
 ];
 
+const repeatable = (...setup) => ({
+  fakeTimers: { now: Date.parse('2027-05-01T09:00Z') },
+  setupFilesAfterEnv: ['<rootDir>/test/support/repeatable.ts', ...setup],
+});
+
 const transforming = (packages) => ({
   modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/server/dist'],
   transformIgnorePatterns: [`/node_modules/(?!(${packages.join('|')}))`],
@@ -34,13 +39,14 @@ const phoneProject = (platform) => ({
       { presets: ['expo/internal/babel-preset'], caller: { name: 'metro', bundler: 'metro', platform } },
     ],
   },
-  setupFilesAfterEnv: ['<rootDir>/test/support/native/setup.ts'],
+  ...repeatable('<rootDir>/test/support/native/setup.ts'),
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, a phone preset's first test also compiles much of React Native.
+  testTimeout: 180_000,
   projects: [
-    nodeProject('logic', ['app', 'packages', 'server', 'dev', 'test/simulation']),
+    { ...nodeProject('logic', ['app', 'packages', 'server', 'dev', 'test/simulation']), ...repeatable() },
     nodeProject('server', ['test/rules', 'test/functions', 'test/sync']),
     phoneProject('ios'),
     phoneProject('android'),
