@@ -1,4 +1,5 @@
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import type { Trip } from '@wayhuddle/domain';
 import { doc, type Firestore, setLogLevel } from 'firebase/firestore';
 import { backend } from '../support/backend';
 import { newId, seed } from '../support/seed';
@@ -10,6 +11,8 @@ type Role = (typeof roles)[number];
 export const MEMBERS: Role[] = ['tripOwner', 'author', 'member'];
 export const uid = Object.fromEntries(roles.map((role) => [role, newId()])) as Record<Role, string>;
 export const db = {} as Record<Role, Firestore>;
+/** For the tests that leave the trip itself as it is. */
+export let trip: Trip;
 
 let environment: RulesTestEnvironment;
 
@@ -22,6 +25,7 @@ beforeAll(async () => {
       role === 'nobody' ? environment.unauthenticatedContext() : environment.authenticatedContext(uid[role]);
     db[role] = context.firestore() as unknown as Firestore;
   }
+  trip = await newTrip();
 });
 
 afterAll(() => environment.cleanup());

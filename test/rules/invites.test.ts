@@ -12,12 +12,7 @@ import {
 } from 'firebase/firestore';
 import { randomText } from '../../dev/seed/defaults';
 import { seed } from '../support/seed';
-import { db, docAs, isAllowed, newTrip, uid, whoMay } from './cast';
-
-let trip;
-beforeAll(async () => {
-  trip = await newTrip();
-});
+import { db, docAs, isAllowed, trip, uid, whoMay } from './cast';
 
 const newCode = () => randomText(INVITE_ALPHABET, INVITE_CODE_LENGTH);
 const existingAs = async (role, fields = {}) =>

@@ -1,16 +1,11 @@
 import { markId, reactionEmoji } from '@wayhuddle/domain';
 import { deleteDoc, getDoc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 import { newId, seed } from '../support/seed';
-import { docAs, isAllowed, MEMBERS, newTrip, uid, whoMay } from './cast';
+import { docAs, isAllowed, MEMBERS, trip, uid, whoMay } from './cast';
 
 const oneChoice = { poll: { options: ['a', 'b', 'c'], multiple: false } };
 const manyChoices = { poll: { options: [...'abcdefghij'], multiple: true } };
 const closed = { ...oneChoice, pollClosed: true };
-
-let trip;
-beforeAll(async () => {
-  trip = await newTrip();
-});
 
 const markAs = (role, messageId, userId = uid.author) =>
   docAs(role, `trips/${trip.id}/marks/${markId(messageId, userId)}`);

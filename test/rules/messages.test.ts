@@ -13,7 +13,7 @@ import {
   writeBatch,
 } from 'firebase/firestore';
 import { newId, seed } from '../support/seed';
-import { db, docAs, isAllowed, MEMBERS, newTrip, uid, whoMay, without } from './cast';
+import { db, docAs, isAllowed, MEMBERS, trip, uid, whoMay, without } from './cast';
 
 const poll = { options: ['Noodles', 'Barbecue'], multiple: false };
 const message = {
@@ -29,11 +29,6 @@ const message = {
   rev: 1,
   syncedAt: serverTimestamp(),
 };
-
-let trip;
-beforeAll(async () => {
-  trip = await newTrip();
-});
 
 const messageAs = (role, id = newId()) => docAs(role, `trips/${trip.id}/messages/${id}`);
 const send = (fields, role = 'author') => setDoc(messageAs(role), { ...message, ...fields });

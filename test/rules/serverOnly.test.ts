@@ -12,12 +12,7 @@ import {
   where,
 } from 'firebase/firestore';
 import { admin, newId } from '../support/seed';
-import { db, docAs, MEMBERS, newTrip, uid, whoMay } from './cast';
-
-let trip;
-beforeAll(async () => {
-  trip = await newTrip();
-});
+import { db, docAs, MEMBERS, trip, uid, whoMay } from './cast';
 
 async function accessTo(path) {
   const record = { createdBy: uid.author, rev: 1 };
