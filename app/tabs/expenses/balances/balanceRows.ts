@@ -39,8 +39,9 @@ const card = <Item>(items: Item[], toRow: (item: Item, position: SegmentPosition
 export function balanceRows(books: Books, userId: string): BalanceRow[] {
   const { currency } = books.trip;
   const balances = balancesOf(books);
-  const widest = Math.max(...balances.map(({ net }) => Math.abs(Number(net)))) || 1;
-  const longestNet = Math.max(...balances.map(({ net }) => signedFigure(net, currency).length));
+  const extremes = [...balances.slice(0, 1), ...balances.slice(-1)];
+  const widest = Math.max(...extremes.map(({ net }) => Math.abs(Number(net)))) || 1;
+  const longestNet = Math.max(...extremes.map(({ net }) => signedFigure(net, currency).length));
   const isMine = ({ from, to }: Suggestion) => Number(from === userId || to === userId);
   const suggestions = suggestedPayments(balances, currency).sort((a, b) => isMine(b) - isMine(a));
   const payments = books.payments.filter(({ deleted }) => !deleted).sort(newestEntryFirst);
