@@ -23,15 +23,15 @@ const spent = (amount, currency, rateToTrip = '1', rateCurrency = currency) =>
 
 describe('the total', () => {
   it.each([
-    ['2.01', 'USD', '1350', 'KRW', '2714'],
-    ['1', 'USD', '2713.495', 'KRW', '2713'],
-    ['12.345', 'JOD', '1.41', 'USD', '17.41'],
-    ['7.4', 'USD', '0.925', 'EUR', '6.85'],
-    ['7.4000', 'USD', '0.925000000000', 'EUR', '6.85'],
-    ['1.5', 'USD', '0.709', 'JOD', '1.064'],
-  ])('of %s %s at %s is rounded once in %s', (amount, from, rate, to, total) => {
+    ['2.01', 'USD', '1350', 'KRW', '2713.5', '2714'],
+    ['1', 'USD', '2713.495', 'KRW', '2713.5', '2713'],
+    ['12.345', 'JOD', '1.41', 'USD', '17.41', '17.41'],
+    ['7.4', 'USD', '0.925', 'EUR', '6.85', '6.85'],
+    ['7.4000', 'USD', '0.925000000000', 'EUR', '6.85', '6.85'],
+    ['1.5', 'USD', '0.709', 'JOD', '1.064', '1.064'],
+  ])('of %s %s at %s is rounded once in %s', (amount, from, rate, to, preciseTotal, total) => {
     const expense = spent(amount, from, rate, to);
-    expect(summarizeLedger([expense], tripIn(to))).toMatchObject({ total });
+    expect(summarizeLedger([expense], tripIn(to))).toMatchObject({ total, preciseTotal });
     expect(convertedAmount(expense, tripIn(to))).toBe(total);
   });
 

@@ -1,14 +1,16 @@
 import type { Expense, ExpenseCategory } from '../records/shared';
 import { compareText } from '../text';
 import { type TripMoney, worthOf } from './convert';
-import { minorDigits } from './currency';
+import { allowedDecimals, minorDigits } from './currency';
 import { fromUnits } from './decimal';
 import { type Exact, exactUnit, roundToUnits } from './exact';
 import { groupBy } from '../groupBy';
 
 export interface LedgerSummary {
-  /** The exact sum, rounded once to the currency's own digits. */
+  /** The exact sum, rounded once to the currency's own digits. This is the one to show. */
   total: string;
+  /** The exact sum, rounded once to the decimals that an amount may have. */
+  preciseTotal: string;
   /** Those that have an expense, largest first. They add up to `total`. */
   categories: { category: ExpenseCategory; amount: string }[];
   /** The expenses that need a rate. */
@@ -51,6 +53,7 @@ export function summarizeLedger(expenses: readonly Expense[], trip: TripMoney): 
   const total = [...sums.values()].reduce((sum, exact) => sum + exact, 0n);
   return {
     total: rounded(total, minorDigits(trip.currency)),
+    preciseTotal: rounded(total, allowedDecimals(trip.currency)),
     categories: roundTogether(sums, total, minorDigits(trip.currency)),
     leftOut,
   };
