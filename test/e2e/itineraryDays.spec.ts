@@ -54,6 +54,16 @@ test('it opens on today, and the day pills jump and follow the scroll', { tag },
   await expect(dayPill(mina, 31)).toBeInViewport({ ratio: 1 });
   await expectDayAtTop(mina, 31);
 
+  await test.step('a change of width keeps the day', async () => {
+    for (const width of [600, 390]) {
+      await mina.page.setViewportSize({ width, height: 844 });
+      await expect
+        .poll(async () => (await stopRow(mina, '31a').boundingBox())?.width)
+        .toBeCloseTo(width - 34, -1);
+      await expectDayAtTop(mina, 31);
+    }
+  });
+
   await dayPill(mina, 33).tap();
   await expectDayAtTop(mina, 33);
   await scrollBy(mina, 450);

@@ -61,7 +61,7 @@ export const DayList = memo(function DayList({ tripId, schedule, savedId }: Prop
     hasJumped,
     isSparse,
     followScroll,
-    holdTarget,
+    afterLayout,
     showSection,
     showStop,
     toggleCompact,
@@ -137,7 +137,7 @@ export const DayList = memo(function DayList({ tripId, schedule, savedId }: Prop
         // For its first moments the list keeps returning to this row, which would undo a jump.
         initialScrollIndex={(!hasJumped && first.index) || undefined}
         onScroll={followScroll}
-        onCommitLayoutEffect={holdTarget}
+        onCommitLayoutEffect={afterLayout}
         // Changing the view redraws every mounted row, so none are kept for later.
         maxItemsInRecyclePool={0}
       />

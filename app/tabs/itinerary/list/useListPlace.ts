@@ -21,6 +21,7 @@ export function useListPlace(tripId: string, sections: string[], firstSection: s
   const listRef = useRef<ListRef>(null);
   const [inSight] = useState(() => createStore(() => firstSection));
   const anchor = useRef<Target>(null);
+  const lastWidth = useRef<number>(null);
   const { jump, place, holdTarget, hasJumped } = useJump(listRef, headerKey(firstSection));
   const [isSparse, setSparse] = useState(true);
 
@@ -47,6 +48,17 @@ export function useListPlace(tripId: string, sections: string[], firstSection: s
 
   const moves = useMemo(
     () => ({
+      afterLayout: () => {
+        const list = listRef.current;
+        if (!list) return;
+        const { width } = list.getWindowSize();
+        const wasResized = width !== (lastWidth.current ?? width);
+        lastWidth.current = width;
+        // At a new width, as on a turned tablet, the list guesses every earlier row's height afresh.
+        if (wasResized) jump(startOf(list, inSight.getState()));
+        holdTarget();
+      },
+
       followScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
         const top = listRef.current && topSection(listRef.current);
         // The last days cannot reach the top, so one that was picked stays picked.
@@ -73,7 +85,7 @@ export function useListPlace(tripId: string, sections: string[], firstSection: s
         setTripPrefs(tripId, { compactItinerary: !tripPrefs(tripId).compactItinerary });
       },
     }),
-    [inSight, tripId, jump],
+    [inSight, tripId, jump, holdTarget],
   );
-  return { listRef, inSight, hasJumped, isSparse, holdTarget, ...moves };
+  return { listRef, inSight, hasJumped, isSparse, ...moves };
 }
