@@ -18,8 +18,8 @@ function wholeLength(bytes: Buffer): number | null {
 
 /**
  * Passes on a listeners' stream, and ends it where the emulator may have gone wrong, so that the SDK resumes it.
- * The emulator can miss a write as a listener starts, and mix up two messages that it sends at once (firebase-tools
- * issue 8654). The SDK would read a length of gigabytes from those, take it for a spent quota, and wait a minute.
+ * The emulator can miss a write as a listener starts, and mix up two messages that it sends at once.
+ * The SDK would read a length of gigabytes from those, take it for a spent quota, and wait a minute.
  */
 export function guardStream(pass: (bytes: Buffer) => void, end: () => void) {
   let held = Buffer.alloc(0);

@@ -5,7 +5,8 @@ const indexOf = (list: ListRef, key?: string) => rowsOf(list).findIndex((row) =>
 
 /**
  * Moves a list to a row. Rows above it that are measured on arrival push it away, and the list makes up for that
- * only once the jump is over. Until then `holdTarget` does, after each layout, as it does for the row that the list opens on.
+ * only once the jump is over. Until then `holdTarget` does, after each layout. It also holds the row that the list
+ * opens on.
  */
 export function useJump(listRef: RefObject<ListRef | null>, firstKey: string) {
   const underWay = useRef<{ key?: string; viewOffset: number; offset?: number } | null>({
