@@ -64,6 +64,19 @@ test.describe('sending', { tag: '@chat' }, () => {
     });
   });
 
+  test('others’ messages arrive while one’s own is stuck on its way', async ({ person }) => {
+    const { users, trip } = await seedGroup();
+    const mina = await person(users[0]);
+    await mina.openTrip(trip);
+    await expect(mina.text('Say hello to your group')).toBeVisible();
+
+    await mina.page.route(/documents:commit/, () => undefined);
+    const [stuck] = await Promise.all([mina.page.waitForRequest(/documents:commit/), say(mina, 'where?')]);
+    await seed.messages(trip, [{ senderId: users[1].id, text: 'gate 4' }]);
+    await expect(message(mina, 'gate 4')).toBeVisible();
+    expect(stuck.failure()).toBeNull();
+  });
+
   test('on Wi-Fi that passes nothing, messages fail, and then go by themselves', async ({ person }) => {
     const { users, trip } = await seedGroup();
     const otherTrip = await seed.trip(users, { name: 'Dolomites' });

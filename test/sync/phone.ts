@@ -1,10 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 import { type Collection, type Profile, tripCollections } from '@wayhuddle/domain';
-import { deleteApp, initializeApp } from 'firebase/app';
-import { connectAuthEmulator, initializeAuth, signInWithCustomToken } from 'firebase/auth';
-import { connectFirestoreEmulator, disableNetwork, getFirestore, setLogLevel } from 'firebase/firestore';
-import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
+import { deleteApp } from 'firebase/app';
+import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
+import { disableNetwork, setLogLevel } from 'firebase/firestore';
 import { firebaseRemote } from '../../app/services/firebase/remote';
+import { emulatedClients } from '../../dev/app/emulatedClients';
 import { changesBy } from '../simulation/changes';
 import { type Run, startRun } from '../simulation/run';
 import { MemoryStorage } from '../simulation/storage';
@@ -25,14 +25,7 @@ export async function openPhone(
 ) {
   const clock = { skew };
   const link = await openGrpcLink();
-  const { host, projectId, authPort, firestorePort, functionsPort } = link.emulators;
-  const app = initializeApp({ projectId, apiKey: 'test' }, newId());
-  const auth = initializeAuth(app);
-  const firestore = getFirestore(app);
-  const functions = getFunctions(app);
-  connectAuthEmulator(auth, `http://${host}:${authPort}`, { disableWarnings: true });
-  connectFirestoreEmulator(firestore, host, firestorePort);
-  connectFunctionsEmulator(functions, host, functionsPort);
+  const clients = emulatedClients(link.emulators, inMemoryPersistence, newId());
 
   const reported: Error[] = [];
   let run!: Run;
@@ -40,13 +33,13 @@ export async function openPhone(
   let isOnline = true;
 
   const signIn = async ({ id }: Profile) =>
-    signInWithCustomToken(auth, await admin.auth.createCustomToken(id));
+    signInWithCustomToken(clients.auth, await admin.auth.createCustomToken(id));
 
   async function launch() {
     run = await startRun({ storage, userId, writerId: newId(), clock });
     run.engine.setOnline(isOnline);
     await run.open(tripId);
-    const remote = firebaseRemote({ auth, firestore, functions }, userId, (error) => reported.push(error));
+    const remote = firebaseRemote(clients, userId, (error) => reported.push(error));
     return run.engine.connect(remote);
   }
 
@@ -68,9 +61,9 @@ export async function openPhone(
   closers.push(async () => {
     run.engine.stop();
     // The gRPC client loops for ever on a call that starts in the same tick as its channel closes.
-    await disableNetwork(firestore);
+    await disableNetwork(clients.firestore);
     await setImmediate();
-    await deleteApp(app);
+    await Promise.all([clients, clients.writer].map(({ auth }) => deleteApp(auth.app)));
     link.close();
   });
 

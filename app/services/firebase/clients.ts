@@ -1,5 +1,13 @@
-import { type FirebaseOptions, initializeApp } from 'firebase/app';
-import { type Auth, initializeAuth, type Persistence, type ReactNativeAsyncStorage } from 'firebase/auth';
+import { type FirebaseApp, initializeApp } from 'firebase/app';
+import {
+  type Auth,
+  initializeAuth,
+  inMemoryPersistence,
+  onAuthStateChanged,
+  type Persistence,
+  type ReactNativeAsyncStorage,
+  signOut,
+} from 'firebase/auth';
 import { type Firestore, getFirestore } from 'firebase/firestore';
 import { type Functions, getFunctions } from 'firebase/functions';
 
@@ -8,21 +16,27 @@ declare module 'firebase/auth' {
   export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
 }
 
-export interface FirebaseClients {
+interface Database {
   auth: Auth;
   firestore: Firestore;
-  functions: Functions;
 }
 
-export function createClients(
-  options: FirebaseOptions,
-  persistence: Persistence,
-  region?: string,
-): FirebaseClients {
-  const app = initializeApp(options);
-  return {
-    auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
-    functions: getFunctions(app, region),
-  };
+export interface FirebaseClients extends Database {
+  functions: Functions;
+  /** For transactions. A client holds back every snapshot until its commit is answered, so the one that listens makes none. */
+  writer: Database;
+}
+
+const databaseOf = (app: FirebaseApp, persistence: Persistence): Database => ({
+  auth: initializeAuth(app, { persistence }),
+  firestore: getFirestore(app),
+});
+
+export function createClients(app: FirebaseApp, persistence: Persistence, region?: string): FirebaseClients {
+  const { auth, firestore } = databaseOf(app, persistence);
+  const writer = databaseOf(initializeApp(app.options, `${app.name} writer`), inMemoryPersistence);
+  onAuthStateChanged(auth, (user) => {
+    if (!user) void signOut(writer.auth);
+  });
+  return { auth, firestore, functions: getFunctions(app, region), writer };
 }

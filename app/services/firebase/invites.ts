@@ -1,24 +1,18 @@
 import { INVITE_LIFE_MS } from '@wayhuddle/domain';
-import {
-  collection,
-  doc,
-  type Firestore,
-  getDocsFromServer,
-  query,
-  runTransaction,
-  serverTimestamp,
-  where,
-} from 'firebase/firestore';
+import { collection, doc, getDocsFromServer, query, serverTimestamp, where } from 'firebase/firestore';
 import type { Invites } from '../services';
 import { Unreachable } from '../Unreachable';
+import type { FirebaseClients } from './clients';
 import { plainFields, toTimestamp } from './documents';
+import { transactOnce } from './transactions';
 
 function unreachable(cause: unknown): never {
   throw new Unreachable(cause);
 }
 
-export function firebaseInvites(firestore: Firestore): Invites {
-  const invites = collection(firestore, 'invites');
+export function firebaseInvites(clients: FirebaseClients): Invites {
+  const invites = collection(clients.firestore, 'invites');
+  const writable = (code: string) => doc(clients.writer.firestore, 'invites', code);
   const unrevoked = (tripId: string) =>
     getDocsFromServer(query(invites, where('tripId', '==', tripId), where('revoked', '==', false))).then(
       ({ docs }) => docs,
@@ -41,19 +35,14 @@ export function firebaseInvites(firestore: Firestore): Invites {
 
     async replace(tripId, next) {
       const earlier = await unrevoked(tripId);
-      await runTransaction(
-        firestore,
-        (transaction) => {
-          for (const { ref } of earlier) transaction.update(ref, { revoked: true });
-          if (next) {
-            const { code, expiresAt, ...fields } = next;
-            const times = { createdAt: serverTimestamp(), expiresAt: toTimestamp(expiresAt) };
-            transaction.set(doc(invites, code), { ...fields, ...times });
-          }
-          return Promise.resolve();
-        },
-        { maxAttempts: 1 },
-      ).catch(unreachable);
+      await transactOnce(clients, (transaction) => {
+        for (const { id } of earlier) transaction.update(writable(id), { revoked: true });
+        if (next) {
+          const { code, expiresAt, ...fields } = next;
+          const times = { createdAt: serverTimestamp(), expiresAt: toTimestamp(expiresAt) };
+          transaction.set(writable(code), { ...fields, ...times });
+        }
+      }).catch(unreachable);
     },
   };
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { initializeApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import type { Backend } from '../services';
 import type { Settings } from '../settings';
@@ -13,7 +14,7 @@ export function productionBackend(settings: Settings, reportError: (error: Error
   };
   const persistence = getReactNativePersistence(AsyncStorage);
   return firebaseBackend(
-    createClients(options, persistence, settings.EXPO_PUBLIC_FUNCTIONS_REGION),
+    createClients(initializeApp(options), persistence, settings.EXPO_PUBLIC_FUNCTIONS_REGION),
     reportError,
   );
 }

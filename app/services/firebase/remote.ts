@@ -1,5 +1,6 @@
 import { isAccountCollection } from '@wayhuddle/domain';
 import { FirebaseError } from 'firebase/app';
+import type { Auth } from 'firebase/auth';
 import {
   collection,
   disableNetwork,
@@ -12,7 +13,6 @@ import {
   onSnapshot,
   orderBy,
   query,
-  runTransaction,
   startAfter,
   type Transaction,
   where,
@@ -22,36 +22,39 @@ import { Unreachable } from '../Unreachable';
 import { callOn } from './calls';
 import type { FirebaseClients } from './clients';
 import { fieldsToWrite, plainFields, readDocuments, toTimestamp } from './documents';
+import { transactOnce } from './transactions';
 
 const withMetadata = { includeMetadataChanges: true };
 
+const collectionPath = ({ collection: name, tripId }: Scope) =>
+  isAccountCollection(name) ? name : `trips/${tripId}/${name}`;
+
 export function firebaseRemote(
-  { auth, firestore, functions }: FirebaseClients,
+  clients: FirebaseClients,
   userId: string,
   reportError: (error: Error) => void,
 ): Remote {
-  const collectionOf = ({ collection: name, tripId }: Scope) =>
-    collection(firestore, isAccountCollection(name) ? name : `trips/${tripId}/${name}`);
+  const { auth, firestore, functions, writer } = clients;
+  const collectionOf = (scope: Scope) => collection(firestore, collectionPath(scope));
+  const inTransaction = (scope: Scope, id: string) => doc(writer.firestore, collectionPath(scope), id);
   const read = (scope: Scope, documents: DocumentSnapshot[]) =>
     readDocuments(scope.collection, documents, reportError);
-  const isSignedIn = () => auth.currentUser?.uid === userId;
+  const isSignedIn = ({ currentUser }: Auth) => currentUser?.uid === userId;
 
   async function asUser<Result>(request: () => Promise<Result>): Promise<Result> {
     await auth.authStateReady();
-    if (!isSignedIn()) throw new Unreachable('Not signed in');
+    if (!isSignedIn(auth)) throw new Unreachable('Not signed in');
     return request();
   }
 
   function asDenial(error: unknown): Denied {
-    if (error instanceof FirebaseError && error.code === 'permission-denied' && isSignedIn()) return 'denied';
+    const isDenied = error instanceof FirebaseError && error.code === 'permission-denied';
+    if (isDenied && isSignedIn(auth) && isSignedIn(writer.auth)) return 'denied';
     throw error;
   }
 
-  // Unlike `setDoc`, a transaction fails at once when offline and leaves nothing queued inside the SDK.
   const transact = <Result>(work: (transaction: Transaction) => Result | Promise<Result>) =>
-    asUser(() =>
-      runTransaction(firestore, async (transaction) => work(transaction), { maxAttempts: 1 }),
-    ).catch(asDenial);
+    asUser(() => transactOnce(clients, work)).catch(asDenial);
 
   function listened(scope: Scope, since: number | null) {
     if (scope.collection === 'trips')
@@ -68,7 +71,7 @@ export function firebaseRemote(
       transact((transaction) => {
         for (const message of messages) {
           transaction.set(
-            doc(collectionOf({ collection: 'messages', tripId }), message.id),
+            inTransaction({ collection: 'messages', tripId }, message.id),
             fieldsToWrite('messages', message),
           );
         }
@@ -76,13 +79,13 @@ export function firebaseRemote(
 
     read: (scope, ids) =>
       transact(async (transaction) => {
-        const documents = await Promise.all(ids.map((id) => transaction.get(doc(collectionOf(scope), id))));
+        const documents = await Promise.all(ids.map((id) => transaction.get(inTransaction(scope, id))));
         return read(scope, documents).records;
       }),
 
     update: (scope, id, change) =>
       transact(async (transaction) => {
-        const reference = doc(collectionOf(scope), id);
+        const reference = inTransaction(scope, id);
         const [current] = read(scope, [await transaction.get(reference)]).records;
         const next = change(current);
         if (!next || next === current) return next;
