@@ -148,6 +148,41 @@ test('compact view keeps your place, and is remembered for each trip', { tag }, 
   await expectDayAtTop(mina, 31);
 });
 
+test('no stop blinks out while the view changes', { tag }, async ({ person }) => {
+  const { user, trip } = await longTrip();
+  const mina = await person(user, { locale: 'en-GB' });
+  await mina.openTrip(trip, 'Itinerary');
+  await expectDayAtTop(mina, 31);
+
+  const seen = await mina.page.getByTestId('itinerary').evaluateHandle((list) => {
+    const frames = new Set<string>();
+    (function look() {
+      const { top, bottom } = list.getBoundingClientRect();
+      const inSight = [...list.querySelectorAll('[data-testid=stop]')].filter((stop) => {
+        const { y } = stop.getBoundingClientRect();
+        return y > top && y < bottom;
+      });
+      frames.add(
+        inSight
+          .map(({ textContent }) => textContent)
+          .sort()
+          .join(),
+      );
+      requestAnimationFrame(look);
+    })();
+    return frames;
+  });
+  for (let time = 0; time < 3; time++) {
+    // The rows above the window are drawn last.
+    await toggleCompact(mina);
+    await expect(stopRow(mina, '29d')).toHaveText('13:0029d');
+    await toggleCompact(mina);
+    await expect(stopRow(mina, '30d')).toContainText('Note on 30d');
+    await expectDayAtTop(mina, 31);
+  }
+  expect(await seen.evaluate((frames) => [...frames])).toHaveLength(2);
+});
+
 test('an empty day offers to be planned, and everyone sees the new stop', { tag }, async ({ person }) => {
   const users = [await seed.user('Mina'), await seed.user('Jonas')];
   const trip = await seed.trip(users, { startDate: '2037-03-27', endDate: '2037-03-30' });

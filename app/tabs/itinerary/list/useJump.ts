@@ -9,7 +9,7 @@ const indexOf = (list: ListRef, key?: string) => rowsOf(list).findIndex((row) =>
  * opens on.
  */
 export function useJump(listRef: RefObject<ListRef | null>, firstKey: string) {
-  const underWay = useRef<{ key?: string; viewOffset: number; offset?: number } | null>({
+  const underWay = useRef<{ key?: string; viewOffset: number; top?: number } | null>({
     key: firstKey,
     viewOffset: PAST_THE_EDGE,
   });
@@ -37,11 +37,13 @@ export function useJump(listRef: RefObject<ListRef | null>, firstKey: string) {
 
       holdTarget: () => {
         const [list, held] = [listRef.current, underWay.current];
-        const layout = held && list?.getLayout(indexOf(list, held.key));
-        if (!list || !layout) return;
-        const offset = layout.y + list.getFirstItemOffset() + held.viewOffset;
-        if (offset !== held.offset) list.scrollToOffset({ offset, animated: false });
-        held.offset = offset;
+        if (!list || !held) return;
+        const index = indexOf(list, held.key);
+        const top = list.getLayout(index)?.y;
+        if (top === undefined || top === held.top) return;
+        held.top = top;
+        // `scrollToOffset` would tell the list only with the next scroll event, and rows would blink out until then.
+        void list.scrollToIndex({ index, viewOffset: held.viewOffset, animated: false });
       },
     }),
     [listRef],
