@@ -3,7 +3,7 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 
-const external = ['firebase-admin', 'firebase-functions', 'nodemailer'];
+const external = ['firebase-admin', 'firebase-functions', 'geo-tz', 'nodemailer'];
 const inServer = (path) => join(import.meta.dirname, path);
 const { version, dependencies } = JSON.parse(await readFile(inServer('package.json'), 'utf8'));
 

@@ -18,7 +18,7 @@ export async function bundleFunctions(folder: string, settings: Record<string, s
     outdir: folder,
     bundle: true,
     platform: 'node',
-    external: ['firebase-admin', 'firebase-functions', 'nodemailer'],
+    external: ['firebase-admin', 'firebase-functions', 'geo-tz', 'nodemailer'],
     // The CLI does not pass this to the process that discovers the functions.
     banner: { js: "'use strict';\nprocess.env.METADATA_SERVER_DETECTION = 'none';" },
   });

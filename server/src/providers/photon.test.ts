@@ -42,6 +42,16 @@ test('a place has its city, a second line, its territory’s own code and its ti
   ]);
 });
 
+test.each([
+  ['Petra', [35.4444, 30.3285], 'Asia/Amman'],
+  ['Gjirokastër', [20.1389, 40.0758], 'Europe/Tirane'],
+  ['Haparanda', [24.1368, 65.8355], 'Europe/Stockholm'],
+  ['Tornio', [24.1466, 65.8481], 'Europe/Helsinki'],
+])('%s, near a border, has the time of its own side', async (name, coordinates, timeZone) => {
+  const { places } = await find({ query: name }, found(feature({ name }, coordinates)));
+  expect(places).toMatchObject([{ timeZone }]);
+});
+
 test('an address is named by its street, look-alikes are dropped, and so is what cannot be shown', async () => {
   const answer = found(
     feature({ housenumber: '8', street: 'Harbour Road', country: 'Australia' }),

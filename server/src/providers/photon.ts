@@ -1,9 +1,9 @@
-import timeZoneAt from '@photostructure/tz-lookup';
 import { maxLength, type Place, pointSchema } from '@wayhuddle/domain';
 import { z } from 'zod';
 import { countryCodeAt } from './countryCode';
 import { getJson, PROVIDER_DEADLINE_MS } from './http';
 import type { Setting } from './settings';
+import { timeZoneAt } from './timeZone';
 import type { PlaceFinder } from './types';
 
 const RESULT_LIMIT = '12';
