@@ -59,8 +59,8 @@ const tenders = Object.entries(currencyData.region).flatMap(([region, history]):
   return tender ? [[region, tender[0]]] : [];
 });
 
-/** How the currency is abbreviated in letters, in English and at home: "kr", "zł". */
-function letterSigns(code: string): string[] {
+/** How the currency is abbreviated, in English and at home: "kr", "r$", "€". */
+function signsOf(code: string): string[] {
   const atHome = tenders
     .filter(([, tender]) => tender === code)
     .flatMap(([region]) => {
@@ -70,7 +70,7 @@ function letterSigns(code: string): string[] {
     .filter((locale) => locales.includes(locale));
   const signs = [english, ...atHome.map(currencyWords)]
     .flatMap((words) => [words[code]?.symbol ?? code, words[code]?.['symbol-alt-narrow'] ?? code])
-    .filter((sign) => sign !== code && !/\p{Sc}/u.test(sign))
+    .filter((sign) => sign !== code)
     .map((sign) =>
       sign
         .normalize('NFKC')
@@ -90,7 +90,7 @@ const currencies = [
     const digits = iso?.digits ?? Number(currencyData.fractions[code]?._digits ?? 2);
     return [
       code,
-      { name: english[code]?.displayName ?? iso?.currency ?? added[code], digits, signs: letterSigns(code) },
+      { name: english[code]?.displayName ?? iso?.currency ?? added[code], digits, signs: signsOf(code) },
     ];
   });
 

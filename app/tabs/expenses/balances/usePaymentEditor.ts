@@ -1,5 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { checkParties, needsRate, paymentSchema, readAmount, seenLookAlikes } from '@wayhuddle/domain';
+import {
+  checkParties,
+  needsRate,
+  paymentSchema,
+  printToEdit,
+  readAmount,
+  seenLookAlikes,
+} from '@wayhuddle/domain';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -12,7 +19,6 @@ import { today } from '../../../locale/dates';
 import { deviceLocale } from '../../../locale/device';
 import type { EditorParams } from '../../../navigation/routes';
 import { valueOf } from '../editor/expenseForm';
-import { figure } from '../wording';
 
 const { currency, date } = paymentSchema.shape;
 const person = z.string().min(1, 'Choose a person');
@@ -48,7 +54,10 @@ export function usePaymentEditor(params: EditorParams<'payments'>) {
   const unconverted = start.amount && needsRate(start, trip) ? start : undefined;
   const priced = unconverted
     ? { amount: '', currency: trip.currency }
-    : { amount: start.amount && figure(start.amount, start.currency), currency: start.currency };
+    : {
+        amount: start.amount && printToEdit(start.amount, start.currency, deviceLocale.tag),
+        currency: start.currency,
+      };
   const form = useForm({
     resolver,
     defaultValues: { fromId: start.fromId, toId: start.toId, date: start.date, ...priced },

@@ -33,6 +33,12 @@ test('opening an expense and saving it changes nothing, in any locale and after 
   );
 });
 
+test.each(['en-US', 'de-DE'])('deleting a zero too many leaves a tenth of the amount (%s)', (locale) => {
+  const typed = formOf(anExpense({ amount: '100000', currency: 'KRW', rateCurrency: 'EUR' }), { locale });
+  const corrected = { ...typed, amount: typed.amount.slice(0, -1) };
+  expect(expenseFormSchema(locale).parse(corrected).amount).toBe('10000');
+});
+
 test('a rate to a former currency is never offered for a new expense', () => {
   const expenses = [anExpense({ currency: 'USD', rateToTrip: '1350', rateCurrency: 'KRW' })];
   expect(formOf({}, { expenses })).toMatchObject({ currency: 'USD', rateCurrency: 'EUR', rateToTrip: '' });

@@ -5,8 +5,8 @@ import {
   type FieldsOf,
   lastRate,
   needsRate,
-  printAmount,
   printRate,
+  printToEdit,
   readAmount,
   type Reading,
   readRate,
@@ -84,7 +84,7 @@ export function startingForm(
   const rate = startingRate(start, setting);
   return {
     ...rate,
-    amount: start.amount ? printAmount(start.amount, rate.currency, setting.locale) : '',
+    amount: start.amount ? printToEdit(start.amount, rate.currency, setting.locale) : '',
     title: start.title ?? '',
     category: start.category ?? 'other',
     payerId: start.payerId,

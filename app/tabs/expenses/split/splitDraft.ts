@@ -1,7 +1,7 @@
 import {
   amountLeft,
-  printAmount,
   printMoney,
+  printToEdit,
   readAmount,
   type Split,
   toAsciiDigits,
@@ -28,7 +28,7 @@ export const draftOf = (split: Split, currency: string, locale: string): SplitDr
   mode: modeOf(split),
   weights: split.shares,
   typedAmounts: Object.fromEntries(
-    Object.entries(split.exactAmounts ?? {}).map(([id, part]) => [id, printAmount(part, currency, locale)]),
+    Object.entries(split.exactAmounts ?? {}).map(([id, part]) => [id, printToEdit(part, currency, locale)]),
   ),
 });
 

@@ -12,12 +12,19 @@ function printDecimal(value: string, locale: string, decimals: number, grouped: 
   return digits ? text.replace(/\d/g, (digit) => digits[Number(digit)] ?? digit) : text;
 }
 
-/** "23,500" or "7.40", in the currency's own digits. It never rounds: 0.5 KRW is "0.50". */
-export function printAmount(amount: string, currency: string, locale: string): string {
+function printInDigitsOf(currency: string, amount: string, locale: string, grouped: boolean): string {
   const value = canonical(amount);
   const decimals = value.includes('.') ? allowedDecimals(currency) : minorDigits(currency);
-  return printDecimal(value, locale, decimals, true);
+  return printDecimal(value, locale, decimals, grouped);
 }
+
+/** "23,500" or "7.40", in the currency's own digits. It never rounds: 0.5 KRW is "0.50". */
+export const printAmount = (amount: string, currency: string, locale: string): string =>
+  printInDigitsOf(currency, amount, locale, true);
+
+/** For a field, and so not grouped: one Backspace would turn "100,000" into a hundred. */
+export const printToEdit = (amount: string, currency: string, locale: string): string =>
+  printInDigitsOf(currency, amount, locale, false);
 
 /** "23,500 KRW" */
 export const printMoney = (amount: string, currency: string, locale: string): string =>

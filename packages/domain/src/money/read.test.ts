@@ -8,6 +8,7 @@ import {
   printMoney,
   printRate,
   printSigned,
+  printToEdit,
   readAmount,
   readRate,
 } from '.';
@@ -27,6 +28,16 @@ describe('reading an amount', () => {
     ['S/.50', 'PEN', '50'],
     ['$.50', 'USD', '0.5'],
     ['R$ 5', 'BRL', '5'],
+    ['US$5', 'USD', '5'],
+    ['5 $US', 'USD', '5'],
+    ['S$5', 'SGD', '5'],
+    ['$5', 'MXN', '5'],
+    ['£5', 'EGP', '5'],
+    ['￥500', 'JPY', '500'],
+    ['¥500', 'CNY', '500'],
+    ['￦500', 'KRW', '500'],
+    ['₨500', 'PKR', '500'],
+    ['50 ﷼', 'SAR', '50'],
     ['12,- Kč', 'CZK', '12'],
     ['45 kr.', 'DKK', '45'],
     ['20 euros', 'EUR', '20'],
@@ -59,12 +70,16 @@ describe('reading an amount', () => {
     [['', '  '], /^Enter an amount$/],
     [['0', '0,00', '-5', '−5', '$-5', '5-'], /above zero/],
     [['ten', '.', 'Infinity'], /in digits/],
-    [['1e3', '0x10', '5만', '3万円', '10²', '1½', '2+3', '12€50', '50¢', '(5)', '5%', '. 5'], /only digits/],
-    [['10k', '1.5M'], /in full/],
+    [
+      ['1e3', '0x10', '5만', '3万円', '10²', '1½', '2+3', '12€50', '50¢', '(5)', '5%', '5bn$', '. 5'],
+      /only digits/,
+    ],
+    [['10k', '1.5M', '5k$', '1,5 M$'], /in full/],
     [['1.2.3', '12 50', '1,,000', '1,23.4', '1.234,567.8', '1,000,'], /one decimal mark/],
     [['12.345', '10.000', '0,345', '1234,567'], /USD takes at most 2 decimals/],
     [['100,000,000,000'], /under 100,000,000,000/],
     [['10 EUR'], /Choose EUR/],
+    [['€10', '10 ₩', '5000원', 'R$ 5', 'NZ$5', '20 euros'], /is not USD/],
     [['9'.repeat(70)], /too long/],
   ])('names what is wrong with %j', (texts, cause) => {
     for (const text of texts) {
@@ -136,7 +151,7 @@ describe('printing', () => {
       );
     fc.assert(
       fc.property(anyMoney, anyDecimal(11, 10), ([currency, value], rate) => {
-        for (const print of [printAmount, printMoney, printSigned]) {
+        for (const print of [printAmount, printMoney, printSigned, printToEdit]) {
           expect(readAmount(print(value, currency, locale), currency, locale)).toEqual({ ok: true, value });
         }
         expect(readRate(printRate(rate, locale), locale)).toEqual({ ok: true, value: rate });

@@ -17,21 +17,32 @@ interface Wanted {
 
 const LONGEST_TEXT = 64;
 const NOT_A_NUMBER = 'Use only digits and a decimal mark';
-/** Words that follow a price where a sign would elsewhere. */
-const PRICE_WORDS = ['円', '元', '圓', '块', '원', 'บาท', 'đ', 'р', 'руб', 'грн', 'rs', 'fr', 'tl'];
+/** Words that follow a price where a sign would elsewhere, and that serve many currencies. */
+const PRICE_WORDS = ['元', '圓', '块', 'ریال', 'rs', 'fr'];
+/** In everyday use, though CLDR does not list them. */
+const FURTHER_SIGNS: Partial<Record<string, string[]>> = {
+  AED: ['\u20c3'],
+  BYN: ['р', 'руб'],
+  JPY: ['円'],
+  KRW: ['원'],
+  MXN: ['mex$'],
+  RUB: ['р', 'руб'],
+  SAR: ['\u20c1'],
+  THB: ['บาท'],
+  TRY: ['tl'],
+  UAH: ['грн'],
+  VND: ['đ'],
+};
 /** In threes, or the Indian way, with one kind of mark throughout. */
 const WELL_GROUPED = /^(\d*|[1-9]\d{0,2}([., ])\d{3}(\2\d{3})*|[1-9]\d?([., ])(\d{2}\4)+\d{3})$/;
 
+const SYMBOL = /(?!¢)\p{Sc}/u;
+
 const refuse = (reason: string): Reading => ({ ok: false, reason });
 
-/** With ASCII digits, "¤" for a currency sign, and a space for each mark that can only be grouping. */
+/** With ASCII digits, and a space for each mark that can only be grouping. */
 const tidy = (text: string) =>
-  toAsciiDigits(
-    text
-      .replace(/(?![¢￠])\p{Sc}/gu, '¤')
-      .replace(/['’‘ʼ´`٬]/g, ' ')
-      .normalize('NFKC'),
-  )
+  toAsciiDigits(text.replace(/['’‘ʼ´`٬]/g, ' ').normalize('NFKC'))
     .replace(/\p{Cf}/gu, '')
     .replace(/[、،⹁]/g, ',')
     .replace(/。/g, '.')
@@ -40,21 +51,25 @@ const tidy = (text: string) =>
     .replace(/\s+/g, ' ')
     .trim();
 
+/** Its code, its unit, one of its signs, or its symbol with the start of its code: "$", "C$", "$CAD". */
 function namesCurrency(word: string, code: string): boolean {
   const unit = currencyName(code).toLowerCase().split(' ').pop();
-  return [code.toLowerCase(), unit, `${unit}s`, ...(currencies[code]?.signs ?? [])].includes(word);
+  const signs = [...(currencies[code]?.signs ?? []), ...(FURTHER_SIGNS[code] ?? [])];
+  if ([code.toLowerCase(), unit, `${unit}s`, ...signs].includes(word)) return true;
+  const symbol = SYMBOL.exec(word)?.[0];
+  if (!symbol || !signs.some((sign) => sign.includes(symbol))) return false;
+  return code.startsWith(word.replace(symbol, '').toUpperCase());
 }
 
 /** What is wrong with the text beside the number. Only known signs pass, or "5만" would be read as 5. */
 function faultBeside(text: string, currency: string | null): string | null {
   const word = text.replace(/[.+ ]/g, '').toLowerCase();
-  const code = word.replace('¤', '').toUpperCase();
+  const code = word.replace(SYMBOL, '').toUpperCase();
   if (currency && code !== currency && isCurrency(code))
     return `Choose ${code} as the currency, or remove it`;
-  if (word === '' || /^([a-z]{0,3}¤|¤[a-z]{2,3})$/.test(word) || PRICE_WORDS.includes(word)) return null;
-  return (currency ? [currency] : currencyCodes).some((each) => namesCurrency(word, each))
-    ? null
-    : NOT_A_NUMBER;
+  if (word === '' || PRICE_WORDS.includes(word) || (currency && namesCurrency(word, currency))) return null;
+  if (!currencyCodes.some((each) => namesCurrency(word, each))) return NOT_A_NUMBER;
+  return currency && `“${text.trim()}” is not ${currency}. Choose its currency, or remove it`;
 }
 
 /** Tells the decimal mark from grouping in a run of digits and marks. */
@@ -83,7 +98,7 @@ function readNumber(text: string, wanted: Wanted, locale: string): Reading {
     /^(\D*[\p{L}\p{M}/]\. ?|\D*?)([.,٫]?\d(?:.*\d)?[.,٫]?)(\D*)$/u.exec(tidy(text)) ?? [];
   if (!number) return refuse(text.trim() ? `Enter ${wanted.noun} in digits` : `Enter ${wanted.noun}`);
   if (`${before}${after}`.includes('-')) return refuse(`Enter ${wanted.noun} above zero`);
-  if (/^ ?[kmb]$/i.test(after)) return refuse('Write the number out in full');
+  if (/^ ?([km] ?\p{Sc}?|b)$/iu.test(after)) return refuse('Write the number out in full');
   if (/[^\d., ٫]/.test(number) || /^[. ]+$/.test(before)) return refuse(NOT_A_NUMBER);
   const fault = faultBeside(before, wanted.currency) ?? faultBeside(after, wanted.currency);
   if (fault) return refuse(fault);
