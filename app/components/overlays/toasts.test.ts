@@ -22,6 +22,17 @@ test('after an Undo, the earlier toast is back with what is left of its own time
   expect(undoTea).not.toHaveBeenCalled();
 });
 
+test('other news waits for an Undo to run out, and then has all of its own time', () => {
+  showToast({ message: 'Deleted', durationMs: 5000, countdown: true });
+  showToast({ message: 'Copied', durationMs: 4000 });
+  jest.advanceTimersByTime(4999);
+  expect(shown().message).toBe('Deleted');
+  jest.advanceTimersByTime(4000);
+  expect(shown().message).toBe('Copied');
+  jest.advanceTimersByTime(1);
+  expect(shown()).toBeUndefined();
+});
+
 test('an action runs once, and never after its toast was dismissed', () => {
   const onAction = jest.fn();
   showToast({ message: 'Tea', onAction });

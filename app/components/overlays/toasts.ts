@@ -5,7 +5,7 @@ interface ToastOptions {
   actionLabel?: string;
   onAction?: () => void;
   durationMs?: number;
-  /** Shows the time that is left as a shrinking bar. */
+  /** Shows the time that is left as a shrinking bar. That time cannot wait, so only another countdown covers it. */
   countdown?: boolean;
   /** Its time starts only when no other toast covers it. */
   mustBeSeen?: boolean;
@@ -19,7 +19,7 @@ export interface LiveToast extends ToastOptions {
   onAction: () => void;
 }
 
-/** Oldest first. Only the newest shows, while the time of those beneath it keeps running. */
+/** Only the last shows, while the time of those beneath it keeps running. */
 export const liveToasts = createStore<LiveToast[]>(() => []);
 
 export const dismissToasts = (): void => liveToasts.setState([], true);
@@ -30,12 +30,14 @@ let lastId = 0;
 export function showToast(options: ToastOptions): () => void {
   const id = ++lastId;
   const durationMs = options.durationMs ?? (options.actionLabel ? 8000 : 4000);
-  let timer = setTimeout(dismiss, durationMs);
+  const above = options.countdown ? [] : liveToasts.getState().filter(({ countdown }) => countdown);
+  const startsCovered = above.length > 0;
+  let timer = startsCovered ? undefined : setTimeout(dismiss, durationMs);
   const stopWatching = liveToasts.subscribe((toasts, earlier) => {
     if (!toasts.includes(toast)) {
       clearTimeout(timer);
       stopWatching();
-    } else if (options.mustBeSeen && toasts.at(-1) !== earlier.at(-1)) {
+    } else if ((options.mustBeSeen || startsCovered) && toasts.at(-1) !== earlier.at(-1)) {
       clearTimeout(timer);
       if (toasts.at(-1) === toast) timer = setTimeout(dismiss, durationMs);
     }
@@ -52,6 +54,9 @@ export function showToast(options: ToastOptions): () => void {
   }
 
   const toast: LiveToast = { ...options, id, durationMs, endsAt: performance.now() + durationMs, onAction };
-  liveToasts.setState((toasts) => [...toasts, toast], true);
+  liveToasts.setState(
+    (toasts) => [...toasts.filter((other) => !above.includes(other)), toast, ...above],
+    true,
+  );
   return dismiss;
 }
