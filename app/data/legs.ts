@@ -8,7 +8,7 @@ import { LegScheduler } from './legScheduler';
 import { account, accountIfAny } from './runtime';
 import { tripSchedule } from './schedule';
 import { callServer } from './server';
-import { useIsOnline, useSyncStatus, useViews } from './stores';
+import { useSyncStatus, useViews } from './stores';
 import { useViewOf } from './views';
 
 /** By trip. The state is set anew whenever a request changes, which is how chips hear of it. */
@@ -76,7 +76,11 @@ export function useTravel(tripId: string, previous: Stop | undefined, stop: Stop
   const stored = useViewOf('legs', tripId, (view) => (legId ? legIn(view, legId) : undefined));
   const isUnread = useViewOf('legs', tripId, ({ state }) => state === 'unread');
   const request = useSchedulers((all) => (legId ? all[tripId]?.requestFor(legId) : undefined));
-  const isOnline = useIsOnline();
+  // Nothing is asked for a trip that has yet to reach the server, so no failing request would end the wait.
+  const isOnline = useSyncStatus(
+    (status) =>
+      status.isOnline && !status.waiting.some(({ recordId, isStalled }) => isStalled && recordId === tripId),
+  );
   return legId && isUnread ? { kind: 'pending' } : travelOf(hop, { stored, request, isOnline });
 }
 

@@ -1,5 +1,6 @@
 import { addDays } from '@wayhuddle/domain';
 import { addStop, deleteStop, editStop, notBegun, wayTo } from './steps/itinerary';
+import { createTrip } from './steps/trips';
 import { expect, expectAccessible, holdCalls, near, router, seed, stored, test } from './support';
 
 const tag = '@itinerary';
@@ -124,6 +125,23 @@ test(
     await expect.poll(() => stored.records(trip, 'legs')).toHaveLength(2);
     await mina.tab('Itinerary').tap();
     await expect(wayTo(mina, 'Market')).toHaveText(aTime);
+  },
+);
+
+test(
+  'a trip that cannot reach the server says that its times need a connection',
+  { tag },
+  async ({ person }) => {
+    const mina = await person(await seed.user('Mina'));
+    await mina.page.route('**/createTrip', (route) => route.abort());
+    await createTrip(mina, 'Busan');
+    await mina.tab('Itinerary').tap();
+    await addStop(mina, { title: 'Market', start: '09:00', place: 'Jagalchi Market' });
+    await addStop(mina, { title: 'Lanes', start: '11:00', place: 'Gamcheon Culture Village' });
+    await expect(wayTo(mina, 'Lanes')).toHaveText('Needs connection');
+
+    await mina.page.unroute('**/createTrip');
+    await expect(wayTo(mina, 'Lanes')).toHaveText(aTime);
   },
 );
 
