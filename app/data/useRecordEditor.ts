@@ -1,4 +1,10 @@
-import type { FieldsOf, RecordOf, SharedCollection } from '@wayhuddle/domain';
+import {
+  type FieldsOf,
+  type Reconcile,
+  reconcilerOf,
+  type RecordOf,
+  type SharedCollection,
+} from '@wayhuddle/domain';
 import { useState } from 'react';
 import type { EditorParams } from '../navigation/routes';
 import { newId } from '../services/ids';
@@ -13,13 +19,14 @@ export interface RecordEditor<C extends SharedCollection> {
   current: RecordOf<C> | undefined;
   /** What the form starts from, to be laid over its defaults. */
   startingValues: Partial<FieldsOf<C>>;
-  /** Sends what differs from `base`, by default `opened`. A record deleted meanwhile comes back, so no typing is lost. */
-  save: (fields: NewFields<C>, base?: RecordOf<C>) => Promise<void>;
+  /** Sends what differs from `opened`. A record deleted meanwhile comes back, so no typing is lost. */
+  save: (fields: NewFields<C>) => Promise<void>;
 }
 
 export function useRecordEditor<C extends SharedCollection>(
   collection: C,
   { tripId, recordId, draft }: EditorParams<C>,
+  reconcile: Reconcile<RecordOf<C>> = reconcilerOf(collection),
 ): RecordEditor<C> {
   // The id is fixed on opening, so saving twice cannot make two records.
   const [id] = useState(() => recordId ?? newId());
@@ -30,10 +37,10 @@ export function useRecordEditor<C extends SharedCollection>(
     ({ records }) => opened && records.find((record) => record.id === id),
   );
 
-  const save = (fields: NewFields<C>, base = opened) => {
-    if (!base) return createRecords(collection, tripId, [{ ...fields, id }]);
-    const before = { ...base, deleted: current?.deleted ?? false };
-    const after = { ...(fields as FieldsOf<C>), deleted: false };
+  const save = (fields: NewFields<C>) => {
+    if (!opened) return createRecords(collection, tripId, [{ ...fields, id }]);
+    const before = current ?? opened;
+    const after = { ...reconcile(opened, { ...opened, ...fields }, before), deleted: false };
     return updateRecords(collection, tripId, [{ before, after }]);
   };
   return {

@@ -9,6 +9,7 @@ export * from './limitRefusals';
 export * from './limits';
 export * from './merge';
 export * from './money';
+export * from './reconcile';
 export * from './records/fields';
 export * from './records/kinds';
 export * from './records/leg';

@@ -19,7 +19,7 @@ const resolver = zodResolver(expenseFormSchema(deviceLocale.tag));
 export function useExpenseEditor(params: EditorParams<'expenses'>) {
   // The id decides who gets the odd cent, so the split's preview needs it before the expense exists.
   const [id] = useState(() => params.recordId ?? newId());
-  const record = useRecordEditor('expenses', { ...params, recordId: id });
+  const record = useRecordEditor('expenses', { ...params, recordId: id }, reconcileExpense);
   const trip = useTrip(params.tripId);
   const guests = useView('guests', trip.id).records;
   // The other expenses only suggest a currency and a rate.
@@ -34,10 +34,7 @@ export function useExpenseEditor(params: EditorParams<'expenses'>) {
   const { guard, leave } = useLeaveGuard(form.control, params.draft !== undefined);
 
   const submit = form.handleSubmit(async ({ shares, ...fields }) => {
-    const { opened, current } = record;
-    const typed = { ...fields, shares: shares ?? equalShares(everyoneIn(trip, guests)) };
-    const saved = opened && current ? reconcileExpense(opened, { ...opened, ...typed }, current) : typed;
-    await record.save(saved, current);
+    await record.save({ ...fields, shares: shares ?? equalShares(everyoneIn(trip, guests)) });
     leave();
   });
 

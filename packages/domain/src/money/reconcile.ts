@@ -3,7 +3,7 @@ import { changesBetween } from '../merge';
 import type { Expense } from '../records/shared';
 import { sharesToSave } from './split';
 
-/** What an editor saves: the changes from `opened` to `edited`, laid over the expense as others have left it. */
+/** A `Reconcile` that knows which of an expense's money fields can be mixed with another person's. */
 export function reconcileExpense(opened: Expense, edited: Expense, current: Expense): Expense {
   const differs = (field: keyof Expense) => !isEqual(edited[field], opened[field]);
   const hasNewSum = differs('currency') || differs('amount') || differs('exactAmounts');

@@ -14,6 +14,8 @@ import {
 export interface MergeRules<Field extends PropertyKey = string> {
   /** Fields that must agree, and so travel and win together, by the name of their time in `fieldTimes`. */
   together?: Record<string, Field[]>;
+  /** Parts of such a group that an editor sets one by one. Where they cannot all be mixed, the first is kept longest. */
+  editedApart?: Field[][];
   /** Maps in which each key is a field of its own. */
   perKey?: Field[];
 }
@@ -45,6 +47,7 @@ export const sharedKinds = {
       when: ['date', 'startTime', 'endTime', 'endsNextDay'],
       place: ['placeName', 'placeCity', 'lat', 'lng', 'countryCode', 'timeZone'],
     },
+    editedApart: [['date'], ['startTime'], ['endTime', 'endsNextDay']],
     peopleNamed: () => [],
   }),
   expenses: sharedKind({
@@ -64,6 +67,7 @@ export const sharedKinds = {
     limit: maxCount.payments,
     plural: 'payments',
     together: { money: ['amount', 'currency'], parties: ['fromId', 'toId'] },
+    editedApart: [['fromId'], ['toId']],
     perKey: ['distinctFrom'],
     peopleNamed: ({ fromId, toId }) => [fromId, toId],
     admitsGuests: true,
