@@ -2,6 +2,7 @@ import { createClients, type FirebaseClients } from '@wayhuddle/app/services/fir
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectLiteEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import type { Emulators } from '../backend/addresses';
 
@@ -12,10 +13,9 @@ export function emulatedClients(
 ): FirebaseClients {
   const { host, projectId, authPort, firestorePort, functionsPort } = emulators;
   const clients = createClients(initializeApp({ projectId, apiKey: 'unchecked' }, appName), persistence);
-  for (const { auth, firestore } of [clients, clients.writer]) {
-    connectAuthEmulator(auth, `http://${host}:${authPort}`, { disableWarnings: true });
-    connectFirestoreEmulator(firestore, host, firestorePort);
-  }
+  connectAuthEmulator(clients.auth, `http://${host}:${authPort}`, { disableWarnings: true });
+  connectFirestoreEmulator(clients.firestore, host, firestorePort);
+  connectLiteEmulator(clients.firestoreLite, host, firestorePort);
   connectFunctionsEmulator(clients.functions, host, functionsPort);
   return clients;
 }

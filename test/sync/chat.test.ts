@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@wayhuddle/domain';
 import { Timestamp } from 'firebase-admin/firestore';
-import { toTimestamp } from '../../app/services/firebase/documents';
+import { timeParts } from '../../app/services/firebase/documents';
 import type { HistoryCursor } from '../../app/sync/ports';
 import { admin, seed, stored } from '../support/seed';
 import { openPhone, type Phone, twoPhones } from './phone';
@@ -161,7 +161,7 @@ describe('history', () => {
     for (const document of docs) {
       const { seconds, nanoseconds } = document.get('sentAt');
       const { sentAt } = mina.records('messages').find(({ id }) => id === document.id)!;
-      expect(toTimestamp(sentAt)).toMatchObject({ seconds, nanoseconds });
+      expect(timeParts(sentAt)).toEqual([seconds, nanoseconds]);
     }
     expect(await pageThrough(mina, trip.id, 7)).toEqual(docs.map(({ id }) => id).sort());
   });

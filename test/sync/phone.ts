@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import { type Collection, type Profile, tripCollections } from '@wayhuddle/domain';
-import { deleteApp } from 'firebase/app';
+import { deleteApp, setLogLevel } from 'firebase/app';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
-import { disableNetwork, setLogLevel } from 'firebase/firestore';
+import { connectFirestoreEmulator, disableNetwork } from 'firebase/firestore';
 import { firebaseRemote } from '../../app/services/firebase/remote';
 import { emulatedClients } from '../../dev/app/emulatedClients';
 import { changesBy } from '../simulation/changes';
@@ -26,6 +26,7 @@ export async function openPhone(
   const clock = { skew };
   const link = await openGrpcLink();
   const clients = emulatedClients(link.emulators, inMemoryPersistence, newId());
+  connectFirestoreEmulator(clients.firestore, link.emulators.host, link.listenersPort);
 
   const reported: Error[] = [];
   let run!: Run;
@@ -63,7 +64,7 @@ export async function openPhone(
     // The gRPC client loops for ever on a call that starts in the same tick as its channel closes.
     await disableNetwork(clients.firestore);
     await setImmediate();
-    await Promise.all([clients, clients.writer].map(({ auth }) => deleteApp(auth.app)));
+    await deleteApp(clients.auth.app);
     link.close();
   });
 

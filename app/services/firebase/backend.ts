@@ -21,7 +21,7 @@ function failSignIn(error: AuthError): never {
 export const firebaseBackend = (clients: FirebaseClients, reportError: (error: Error) => void): Backend => ({
   call: callOn(clients.functions),
   remoteFor: (userId) => firebaseRemote(clients, userId, reportError),
-  invites: firebaseInvites(clients),
+  invites: firebaseInvites(clients.firestoreLite),
   async signIn(token) {
     await signInWithCustomToken(clients.auth, token).catch(failSignIn);
   },

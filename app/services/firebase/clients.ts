@@ -1,14 +1,7 @@
-import { type FirebaseApp, initializeApp } from 'firebase/app';
-import {
-  type Auth,
-  initializeAuth,
-  inMemoryPersistence,
-  onAuthStateChanged,
-  type Persistence,
-  type ReactNativeAsyncStorage,
-  signOut,
-} from 'firebase/auth';
+import type { FirebaseApp } from 'firebase/app';
+import { type Auth, initializeAuth, type Persistence, type ReactNativeAsyncStorage } from 'firebase/auth';
 import { type Firestore, getFirestore } from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 import { type Functions, getFunctions } from 'firebase/functions';
 
 declare module 'firebase/auth' {
@@ -16,27 +9,22 @@ declare module 'firebase/auth' {
   export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
 }
 
-interface Database {
+export interface FirebaseClients {
   auth: Auth;
+  /** For listeners alone: one commit left unanswered here would hold back every snapshot and every other commit. */
   firestore: Firestore;
-}
-
-export interface FirebaseClients extends Database {
+  /** For requests, each of which stands alone, fails at once when offline and leaves nothing queued. */
+  firestoreLite: lite.Firestore;
   functions: Functions;
-  /** For transactions. A client holds back every snapshot until its commit is answered, so the one that listens makes none. */
-  writer: Database;
 }
 
-const databaseOf = (app: FirebaseApp, persistence: Persistence): Database => ({
+export const createClients = (
+  app: FirebaseApp,
+  persistence: Persistence,
+  region?: string,
+): FirebaseClients => ({
   auth: initializeAuth(app, { persistence }),
   firestore: getFirestore(app),
+  firestoreLite: lite.getFirestore(app),
+  functions: getFunctions(app, region),
 });
-
-export function createClients(app: FirebaseApp, persistence: Persistence, region?: string): FirebaseClients {
-  const { auth, firestore } = databaseOf(app, persistence);
-  const writer = databaseOf(initializeApp(app.options, `${app.name} writer`), inMemoryPersistence);
-  onAuthStateChanged(auth, (user) => {
-    if (!user) void signOut(writer.auth);
-  });
-  return { auth, firestore, functions: getFunctions(app, region), writer };
-}

@@ -5,16 +5,30 @@ import {
   isAccountCollection,
   recordKinds,
 } from '@wayhuddle/domain';
-import { type DocumentSnapshot, serverTimestamp, Timestamp } from 'firebase/firestore';
+import { Timestamp as ListenedTimestamp } from 'firebase/firestore';
+import { serverTimestamp, Timestamp } from 'firebase/firestore/lite';
+import type { Scope } from '../../sync/ports';
+
+/** From either Firestore client. */
+export interface DocumentSnapshot {
+  id: string;
+  exists(): boolean;
+  data(): Fields | undefined;
+}
+
+export const collectionPath = ({ collection, tripId }: Scope): string =>
+  isAccountCollection(collection) ? collection : `trips/${tripId}/${collection}`;
 
 /** Exact to the microsecond, which `Timestamp.fromMillis` is not; a page boundary must match its message. */
-export const toTimestamp = (millis: number): Timestamp =>
-  new Timestamp(Math.floor(millis / 1000), Math.round((millis % 1000) * 1000) * 1000);
+export const timeParts = (millis: number): [seconds: number, nanoseconds: number] => [
+  Math.floor(millis / 1000),
+  Math.round((millis % 1000) * 1000) * 1000,
+];
 
 export function plainFields(snapshot: DocumentSnapshot): Fields {
   const fields: Fields = { ...snapshot.data(), id: snapshot.id };
   for (const [name, value] of Object.entries(fields)) {
-    if (value instanceof Timestamp) fields[name] = value.toMillis();
+    if (value instanceof Timestamp || value instanceof ListenedTimestamp) fields[name] = value.toMillis();
   }
   return fields;
 }
@@ -46,7 +60,8 @@ export function fieldsToWrite(collection: Collection, record: AnyRecord, before:
   const changed = Object.entries(record).filter(([name, value]) => name !== 'id' && value !== before[name]);
   const fields = JSON.parse(JSON.stringify(Object.fromEntries(changed), withWholeCharacters)) as Fields;
   if ('sentAt' in fields) fields.sentAt = serverTimestamp();
-  if (typeof fields.lastReadAt === 'number') fields.lastReadAt = toTimestamp(fields.lastReadAt);
+  if (typeof fields.lastReadAt === 'number')
+    fields.lastReadAt = new Timestamp(...timeParts(fields.lastReadAt));
   if (!isAccountCollection(collection)) fields.syncedAt = serverTimestamp();
   return fields;
 }

@@ -1,20 +1,27 @@
 import { INVITE_LIFE_MS } from '@wayhuddle/domain';
-import { collection, doc, getDocsFromServer, query, serverTimestamp, where } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  type Firestore,
+  getDocs,
+  query,
+  serverTimestamp,
+  Timestamp,
+  where,
+  writeBatch,
+} from 'firebase/firestore/lite';
 import type { Invites } from '../services';
 import { Unreachable } from '../Unreachable';
-import type { FirebaseClients } from './clients';
-import { plainFields, toTimestamp } from './documents';
-import { transactOnce } from './transactions';
+import { plainFields } from './documents';
 
 function unreachable(cause: unknown): never {
   throw new Unreachable(cause);
 }
 
-export function firebaseInvites(clients: FirebaseClients): Invites {
-  const invites = collection(clients.firestore, 'invites');
-  const writable = (code: string) => doc(clients.writer.firestore, 'invites', code);
+export function firebaseInvites(firestore: Firestore): Invites {
+  const invites = collection(firestore, 'invites');
   const unrevoked = (tripId: string) =>
-    getDocsFromServer(query(invites, where('tripId', '==', tripId), where('revoked', '==', false))).then(
+    getDocs(query(invites, where('tripId', '==', tripId), where('revoked', '==', false))).then(
       ({ docs }) => docs,
       unreachable,
     );
@@ -35,14 +42,14 @@ export function firebaseInvites(clients: FirebaseClients): Invites {
 
     async replace(tripId, next) {
       const earlier = await unrevoked(tripId);
-      await transactOnce(clients, (transaction) => {
-        for (const { id } of earlier) transaction.update(writable(id), { revoked: true });
-        if (next) {
-          const { code, expiresAt, ...fields } = next;
-          const times = { createdAt: serverTimestamp(), expiresAt: toTimestamp(expiresAt) };
-          transaction.set(writable(code), { ...fields, ...times });
-        }
-      }).catch(unreachable);
+      const batch = writeBatch(firestore);
+      for (const { ref } of earlier) batch.update(ref, { revoked: true });
+      if (next) {
+        const { code, expiresAt, ...fields } = next;
+        const times = { createdAt: serverTimestamp(), expiresAt: Timestamp.fromMillis(expiresAt) };
+        batch.set(doc(invites, code), { ...fields, ...times });
+      }
+      await batch.commit().catch(unreachable);
     },
   };
 }

@@ -1,91 +1,76 @@
-import { isAccountCollection } from '@wayhuddle/domain';
 import { FirebaseError } from 'firebase/app';
-import type { Auth } from 'firebase/auth';
 import {
   collection,
-  disableNetwork,
   doc,
   documentId,
-  type DocumentSnapshot,
-  enableNetwork,
-  getDocsFromServer,
+  getDoc,
+  getDocs,
   limit,
-  onSnapshot,
   orderBy,
   query,
+  runTransaction,
   startAfter,
+  Timestamp,
   type Transaction,
-  where,
-} from 'firebase/firestore';
+  writeBatch,
+} from 'firebase/firestore/lite';
 import type { Denied, Remote, Scope } from '../../sync/ports';
 import { Unreachable } from '../Unreachable';
 import { callOn } from './calls';
 import type { FirebaseClients } from './clients';
-import { fieldsToWrite, plainFields, readDocuments, toTimestamp } from './documents';
-import { transactOnce } from './transactions';
-
-const withMetadata = { includeMetadataChanges: true };
-
-const collectionPath = ({ collection: name, tripId }: Scope) =>
-  isAccountCollection(name) ? name : `trips/${tripId}/${name}`;
+import {
+  collectionPath,
+  type DocumentSnapshot,
+  fieldsToWrite,
+  plainFields,
+  readDocuments,
+  timeParts,
+} from './documents';
+import { firebaseListeners } from './listeners';
 
 export function firebaseRemote(
-  clients: FirebaseClients,
+  { auth, firestore, firestoreLite, functions }: FirebaseClients,
   userId: string,
   reportError: (error: Error) => void,
 ): Remote {
-  const { auth, firestore, functions, writer } = clients;
-  const collectionOf = (scope: Scope) => collection(firestore, collectionPath(scope));
-  const inTransaction = (scope: Scope, id: string) => doc(writer.firestore, collectionPath(scope), id);
+  const collectionOf = (scope: Scope) => collection(firestoreLite, collectionPath(scope));
   const read = (scope: Scope, documents: DocumentSnapshot[]) =>
     readDocuments(scope.collection, documents, reportError);
-  const isSignedIn = ({ currentUser }: Auth) => currentUser?.uid === userId;
+  const isSignedIn = () => auth.currentUser?.uid === userId;
 
   async function asUser<Result>(request: () => Promise<Result>): Promise<Result> {
     await auth.authStateReady();
-    if (!isSignedIn(auth)) throw new Unreachable('Not signed in');
+    if (!isSignedIn()) throw new Unreachable('Not signed in');
     return request();
   }
 
   function asDenial(error: unknown): Denied {
-    const isDenied = error instanceof FirebaseError && error.code === 'permission-denied';
-    if (isDenied && isSignedIn(auth) && isSignedIn(writer.auth)) return 'denied';
+    if (error instanceof FirebaseError && error.code === 'permission-denied' && isSignedIn()) return 'denied';
     throw error;
   }
 
-  const transact = <Result>(work: (transaction: Transaction) => Result | Promise<Result>) =>
-    asUser(() => transactOnce(clients, work)).catch(asDenial);
-
-  function listened(scope: Scope, since: number | null) {
-    if (scope.collection === 'trips')
-      return query(collectionOf(scope), where('memberIds', 'array-contains', userId));
-    return since === null
-      ? collectionOf(scope)
-      : query(collectionOf(scope), where('syncedAt', '>', toTimestamp(since)));
-  }
-
   return {
+    ...firebaseListeners(firestore, userId, reportError),
+
     call: (name, input) => asUser(() => callOn(functions)(name, input)),
 
     createMessages: (tripId, messages) =>
-      transact((transaction) => {
-        for (const message of messages) {
-          transaction.set(
-            inTransaction({ collection: 'messages', tripId }, message.id),
-            fieldsToWrite('messages', message),
-          );
-        }
-      }),
+      asUser(() => {
+        const chat = collectionOf({ collection: 'messages', tripId });
+        const batch = writeBatch(firestoreLite);
+        for (const message of messages) batch.set(doc(chat, message.id), fieldsToWrite('messages', message));
+        return batch.commit();
+      }).catch(asDenial),
 
     read: (scope, ids) =>
-      transact(async (transaction) => {
-        const documents = await Promise.all(ids.map((id) => transaction.get(inTransaction(scope, id))));
+      asUser(async () => {
+        const documents = await Promise.all(ids.map((id) => getDoc(doc(collectionOf(scope), id))));
         return read(scope, documents).records;
-      }),
+      }).catch(asDenial),
 
-    update: (scope, id, change) =>
-      transact(async (transaction) => {
-        const reference = inTransaction(scope, id);
+    update(scope, id, change) {
+      const reference = doc(collectionOf(scope), id);
+      async function readAndWrite(transaction: Transaction) {
         const [current] = read(scope, [await transaction.get(reference)]).records;
         const next = change(current);
         if (!next || next === current) return next;
@@ -93,7 +78,9 @@ export function firebaseRemote(
         if (current) transaction.update(reference, fields);
         else transaction.set(reference, fields);
         return next;
-      }),
+      }
+      return asUser(() => runTransaction(firestoreLite, readAndWrite, { maxAttempts: 1 })).catch(asDenial);
+    },
 
     async olderMessages(tripId, before, count) {
       const scope: Scope = { collection: 'messages', tripId };
@@ -104,42 +91,12 @@ export function firebaseRemote(
         limit(count),
       );
       const page = before
-        ? query(newestFirst, startAfter(toTimestamp(before.sentAt), before.id))
+        ? query(newestFirst, startAfter(new Timestamp(...timeParts(before.sentAt)), before.id))
         : newestFirst;
-      const { docs } = await asUser(() => getDocsFromServer(page));
+      const { docs } = await asUser(() => getDocs(page));
       const last = docs[count - 1];
       const next = last ? { id: last.id, sentAt: Number(plainFields(last).sentAt) } : null;
       return { ...read(scope, docs), next };
-    },
-
-    listen(scope, since, onRecords, onError) {
-      if (scope.collection === 'users') {
-        const onProfile = (profile: DocumentSnapshot) => {
-          if (!profile.metadata.fromCache) onRecords(read(scope, [profile]));
-        };
-        return onSnapshot(doc(collectionOf(scope), userId), withMetadata, onProfile, onError);
-      }
-      // A snapshot from the cache may be partial, and the next one will not repeat its changes.
-      const unreported = new Map<string, DocumentSnapshot>();
-      return onSnapshot(
-        listened(scope, since),
-        withMetadata,
-        (snapshot) => {
-          for (const change of snapshot.docChanges()) {
-            if (change.type === 'removed') unreported.delete(change.doc.id);
-            else unreported.set(change.doc.id, change.doc);
-          }
-          if (snapshot.metadata.fromCache) return;
-          onRecords(read(scope, since === null ? snapshot.docs : [...unreported.values()]));
-          unreported.clear();
-        },
-        onError,
-      );
-    },
-
-    async reconnect() {
-      await disableNetwork(firestore);
-      await enableNetwork(firestore);
     },
   };
 }
