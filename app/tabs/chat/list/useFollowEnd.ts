@@ -26,7 +26,7 @@ export function useFollowEnd(
 ) {
   // Null until it is known whether the place where the list opens is near its end.
   const [isAtEnd, setAtEnd] = useState<boolean | null>(opensAtEnd || null);
-  const last = useRef({ isAtEnd, offset: 0, end: 0, frame: 0 });
+  const last = useRef({ isAtEnd, offset: 0, end: 0, frame: 0, hadUnread: firstUnreadIndex >= 0 });
 
   function setFollowing(follows: boolean) {
     last.current.isAtEnd = follows;
@@ -44,7 +44,9 @@ export function useFollowEnd(
     if (!rows) return;
     const end = rows.getChildContainerDimensions().height + END_PADDING - rows.getWindowSize().height;
     const hasMoved = end !== last.current.end;
+    const { hadUnread } = last.current;
     last.current.end = end;
+    last.current.hadUnread = firstUnreadIndex >= 0;
     if (end <= 0) return setFollowing(true);
     // A list that opens at its very top reports no scrolling.
     if (last.current.isAtEnd === null && rows.getAbsoluteLastScrollOffset() === 0)
@@ -52,7 +54,9 @@ export function useFollowEnd(
     if (!hasMoved || !last.current.isAtEnd) return;
 
     const firstUnread = rows.getLayout(firstUnreadIndex)?.y ?? Infinity;
-    const overflows = firstUnread >= last.current.offset && firstUnread < end - NEAR_END;
+    // Others' messages can arrive out of sight, above a screenful of one's own that were queued.
+    const isYetToBeSeen = !hadUnread || firstUnread >= last.current.offset;
+    const overflows = isYetToBeSeen && firstUnread < end - NEAR_END;
     if (!overflows) return rows.scrollToOffset({ offset: end, animated: false });
     setFollowing(false);
     onOverflow();
