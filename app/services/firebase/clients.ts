@@ -9,6 +9,9 @@ declare module 'firebase/auth' {
   export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
 }
 
+// It would log every request that fails offline, with the text of its messages.
+lite.setLogLevel('silent');
+
 export interface FirebaseClients {
   auth: Auth;
   /** For listeners alone: one commit left unanswered here would hold back every snapshot and every other commit. */
