@@ -3,9 +3,10 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 
-const external = ['firebase-admin', 'firebase-functions', 'geo-tz', 'nodemailer'];
 const inServer = (path) => join(import.meta.dirname, path);
-const { version, dependencies } = JSON.parse(await readFile(inServer('package.json'), 'utf8'));
+const readJson = async (path) => JSON.parse(await readFile(inServer(path), 'utf8'));
+const { version, dependencies } = await readJson('package.json');
+const external = await readJson('externals.json');
 
 await rm(inServer('dist'), { recursive: true, force: true });
 await build({

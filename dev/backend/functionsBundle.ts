@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { context } from 'esbuild';
+import external from '../../server/externals.json';
 import { dependencies } from '../../server/package.json';
 import { inRepository } from '../paths';
 import { onStop } from '../process/command';
@@ -18,7 +19,7 @@ export async function bundleFunctions(folder: string, settings: Record<string, s
     outdir: folder,
     bundle: true,
     platform: 'node',
-    external: ['firebase-admin', 'firebase-functions', 'geo-tz', 'nodemailer'],
+    external,
     // The CLI does not pass this to the process that discovers the functions.
     banner: { js: "'use strict';\nprocess.env.METADATA_SERVER_DETECTION = 'none';" },
   });
